@@ -1,0 +1,18 @@
+export type QualityGrade = 'good' | 'fair' | 'poor';
+
+const MIN_GOOD_SCORE = 95;
+const MIN_FAIR_SCORE = 85;
+
+export function calculateQualityScore(
+  artefactCount: number,
+  beatCount: number,
+): number {
+  return Math.round((100 * (beatCount - artefactCount)) / beatCount);
+}
+
+export function getQualityGrade(qualityScore: number): QualityGrade {
+  if (qualityScore >= MIN_GOOD_SCORE) {
+    return 'good';
+  }
+  return qualityScore >= MIN_FAIR_SCORE ? 'fair' : 'poor';
+}

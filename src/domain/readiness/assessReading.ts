@@ -1,0 +1,62 @@
+import type {ReadingSummary, Position} from '../records/Reading';
+import {
+  calculateReadiness,
+  calculateReadinessThresholds,
+  type Readiness,
+} from './calculateReadiness';
+
+export const BASELINE_WINDOW_MS = 30 * 24 * 60 * 60 * 1000;
+
+type AssessedFields = Pick<
+  ReadingSummary,
+  'startedAtEpochMs' | 'lnRmssd' | 'qualityGrade' | 'position'
+>;
+
+/** The comparison of one reading with its baseline. */
+export type ReadingAssessment = {
+  readiness: Readiness;
+  baselineReadingCount: number;
+  /** Mean ± 0.5 SD as RMSSD; null while readiness is 'none'. */
+  band: {lowMs: number; highMs: number} | null;
+  /** The baseline's most frequent position; the reading's own wins a tie. */
+  usualPosition: Position;
+};
+
+function findUsualPosition(
+  baseline: readonly AssessedFields[],
+  ownPosition: Position,
+): Position {
+  const counts: Record<Position, number> = {lying: 0, sitting: 0, standing: 0};
+  baseline.forEach(({position}) => counts[position]++);
+  return baseline.reduce(
+    (usual, {position}) =>
+      counts[position] > counts[usual] ? position : usual,
+    ownPosition,
+  );
+}
+
+/** The baseline is the good and fair candidates of the 30 × 24 h before reading. */
+export function assessReading(
+  reading: AssessedFields,
+  candidates: readonly AssessedFields[],
+): ReadingAssessment {
+  const baseline = candidates.filter(candidate => {
+    const ageMs = reading.startedAtEpochMs - candidate.startedAtEpochMs;
+    return (
+      candidate.qualityGrade !== 'poor' &&
+      ageMs > 0 &&
+      ageMs <= BASELINE_WINDOW_MS
+    );
+  });
+  const lnRmssdValues = baseline.map(({lnRmssd}) => lnRmssd);
+  const thresholds = calculateReadinessThresholds(lnRmssdValues);
+  return {
+    readiness: calculateReadiness(reading.lnRmssd, lnRmssdValues),
+    baselineReadingCount: baseline.length,
+    band: thresholds && {
+      lowMs: Math.exp(thresholds.greenMin),
+      highMs: Math.exp(thresholds.bandMax),
+    },
+    usualPosition: findUsualPosition(baseline, reading.position),
+  };
+}

@@ -1,0 +1,47 @@
+export type RecordType = 'reading' | 'session';
+
+export type RecordReference = {recordType: RecordType; recordId: string};
+
+export const TAG_KINDS = ['sleep', 'alcohol', 'training', 'stress'] as const;
+export type TagKind = (typeof TAG_KINDS)[number];
+
+export const TAG_VALUES = {
+  sleep: ['1', '2', '3', '4', '5'],
+  alcohol: ['no', 'yes'],
+  training: ['none', 'light', 'hard'],
+  stress: ['1', '2', '3', '4', '5'],
+} as const;
+export type TagValue = (typeof TAG_VALUES)[TagKind][number];
+
+export type Tag = {kind: TagKind; value: TagValue};
+
+/** A record has at most one value per kind. */
+export type Tags = Partial<Record<TagKind, TagValue>>;
+
+/** The part of a record that the user edits. */
+export type Annotation = {tags: Tags; note: string};
+
+export const MAX_NOTE_LENGTH = 280;
+
+/** Counts code points, so that a surrogate pair is one character. */
+export function getNoteLength(note: string): number {
+  return Array.from(note).length;
+}
+
+/** Limits note to MAX_NOTE_LENGTH without splitting a surrogate pair. */
+export function truncateNote(note: string): string {
+  return Array.from(note).slice(0, MAX_NOTE_LENGTH).join('');
+}
+
+/** Selects the tag's value, or clears its kind when that value is selected. */
+export function toggleTag(tags: Tags, {kind, value}: Tag): Tags {
+  return {...tags, [kind]: tags[kind] === value ? undefined : value};
+}
+
+/** Returns the selected tags in the order of TAG_KINDS. */
+export function listTags(tags: Tags): Tag[] {
+  return TAG_KINDS.flatMap(kind => {
+    const value = tags[kind];
+    return value === undefined ? [] : [{kind, value}];
+  });
+}

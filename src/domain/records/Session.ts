@@ -1,0 +1,28 @@
+import type {ProtocolId} from '../breathing/protocols';
+import type {RecordTime} from '../time/recordTime';
+
+export type SessionMode = 'free' | 'training' | 'resonance';
+
+/** The stored record of guided breathing. */
+export type Session = RecordTime & {
+  id: string;
+  protocolId: ProtocolId;
+  /** Breaths per minute. */
+  paceBpm: number;
+  mode: SessionMode;
+  /** Active time, without the start delay and pauses. */
+  durationSec: number;
+  breathCount: number;
+  meanSwingBpm: number | null;
+  sensorUsed: boolean;
+  note: string;
+};
+
+/** Returns the key of the session's name under sessionNames in the translations. */
+export function getSessionKind({
+  mode,
+  protocolId,
+}: Pick<Session, 'mode' | 'protocolId'>):
+  ProtocolId | Exclude<SessionMode, 'free'> {
+  return mode === 'free' ? protocolId : mode;
+}

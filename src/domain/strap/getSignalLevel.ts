@@ -1,0 +1,11 @@
+export type SignalLevel = 'strong' | 'medium' | 'weak';
+
+const MIN_STRONG_RSSI_DBM = -65;
+const MIN_MEDIUM_RSSI_DBM = -80;
+
+export function getSignalLevel(rssiDbm: number): SignalLevel {
+  if (rssiDbm >= MIN_STRONG_RSSI_DBM) {
+    return 'strong';
+  }
+  return rssiDbm >= MIN_MEDIUM_RSSI_DBM ? 'medium' : 'weak';
+}

@@ -1,0 +1,37 @@
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {formatISO} from 'date-fns/formatISO';
+import {parseISO} from 'date-fns/parseISO';
+
+/** A calendar date as yyyy-MM-dd. String order equals date order. */
+export type LocalDate = string;
+
+/** Both dates are inclusive. */
+export type DateRange = {startDate: LocalDate; endDate: LocalDate};
+
+export function toLocalDate(date: Date | number): LocalDate {
+  return formatISO(date, {representation: 'date'});
+}
+
+/** Returns the start of localDate in the current time zone. */
+export function parseLocalDate(localDate: LocalDate): Date {
+  return parseISO(localDate);
+}
+
+export function addLocalDays(
+  localDate: LocalDate,
+  dayCount: number,
+): LocalDate {
+  return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
+}
+
+/** The result is negative when endDate precedes startDate. */
+export function countDaysBetween(
+  startDate: LocalDate,
+  endDate: LocalDate,
+): number {
+  return differenceInCalendarDays(
+    parseLocalDate(endDate),
+    parseLocalDate(startDate),
+  );
+}

@@ -1,0 +1,83 @@
+import {sum} from 'simple-statistics';
+import type {Session} from '../records/Session';
+import {countDaysBetween, type LocalDate} from '../time/localDate';
+
+const FIRST_WEEK_GOAL_MIN = 5;
+const MAX_GOAL_MIN = 20;
+export const DEFAULT_PACE_BPM = 6;
+
+export type TrainingState = {
+  /** The date of the first saved training session. */
+  startDate: LocalDate | null;
+  /** The length of the streak that ends on lastDoneDate. */
+  streakDays: number;
+  lastDoneDate: LocalDate | null;
+  resonancePaceBpm: number | null;
+};
+
+/** The program as it stands on one date. */
+export type TrainingProgress = {
+  /** 0 in the first week. */
+  weekIndex: number;
+  goalMin: number;
+  /** Whole minutes, rounded down. */
+  doneMin: number;
+  /** Training time divided by the goal; exceeds 1 past the goal. */
+  goalFraction: number;
+  isGoalMet: boolean;
+  streakDays: number;
+  /** The remaining minutes, rounded up, or the whole goal once it is met. */
+  nextSessionMin: number;
+  paceBpm: number;
+  isResonancePace: boolean;
+};
+
+export function sumTrainingSec(sessions: readonly Session[]): number {
+  return sum(
+    sessions
+      .filter(({mode}) => mode === 'training')
+      .map(({durationSec}) => durationSec),
+  );
+}
+
+/** doneSec is the total duration of the training sessions of date. */
+export function getTrainingProgress(
+  state: TrainingState,
+  date: LocalDate,
+  doneSec: number,
+): TrainingProgress {
+  // date precedes startDate or lastDoneDate after a UTC offset decrease.
+  const dayIndex = Math.max(countDaysBetween(state.startDate ?? date, date), 0);
+  const isStreakActive =
+    state.lastDoneDate !== null &&
+    countDaysBetween(state.lastDoneDate, date) <= 1;
+  const weekIndex = Math.floor(dayIndex / 7);
+  const goalMin = Math.min(FIRST_WEEK_GOAL_MIN + weekIndex, MAX_GOAL_MIN);
+  const doneMin = Math.floor(doneSec / 60);
+  const isGoalMet = doneMin >= goalMin;
+  return {
+    weekIndex,
+    goalMin,
+    doneMin,
+    goalFraction: doneSec / (goalMin * 60),
+    isGoalMet,
+    streakDays: isStreakActive ? state.streakDays : 0,
+    nextSessionMin: isGoalMet ? goalMin : goalMin - doneMin,
+    paceBpm: state.resonancePaceBpm ?? DEFAULT_PACE_BPM,
+    isResonancePace: state.resonancePaceBpm !== null,
+  };
+}
+
+/** Returns the state once the training sessions of date total doneSec. */
+export function creditTrainingTime(
+  state: TrainingState,
+  date: LocalDate,
+  doneSec: number,
+): TrainingState {
+  const startDate = state.startDate ?? date;
+  const {isGoalMet, streakDays} = getTrainingProgress(state, date, doneSec);
+  const isNewDate = state.lastDoneDate === null || date > state.lastDoneDate;
+  return isGoalMet && isNewDate
+    ? {...state, startDate, streakDays: streakDays + 1, lastDoneDate: date}
+    : {...state, startDate};
+}

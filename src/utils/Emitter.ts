@@ -1,0 +1,22 @@
+export type Unsubscribe = () => void;
+
+export class Emitter<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  subscribe = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit(event: Event): void {
+    this.listeners.forEach(listener => listener(event));
+  }
+}
+
+export function combineSubscriptions(
+  ...subscriptions: Unsubscribe[]
+): Unsubscribe {
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
