@@ -1,0 +1,5 @@
+import type {Cue} from '../domain/breathing/Cue';
+
+export interface HapticFeedback {
+  playVibration(cue: Cue): void;
+}

@@ -1,0 +1,18 @@
+import type {SqlDatabase} from '../storage/SqlDatabase';
+import type {HapticFeedback} from './HapticFeedback';
+import type {KeyValueStore} from './KeyValueStore';
+import type {ScreenWakeLock} from './ScreenWakeLock';
+import type {StrapSource} from './StrapSource';
+import type {SystemSettings} from './SystemSettings';
+import type {TonePlayer} from './TonePlayer';
+
+/** Every device capability. An entry point constructs them and passes them to App. */
+export type Services = {
+  openDatabase: () => Promise<SqlDatabase>;
+  keyValueStore: KeyValueStore;
+  systemSettings: SystemSettings;
+  strapSource: StrapSource;
+  tonePlayer: TonePlayer;
+  hapticFeedback: HapticFeedback;
+  screenWakeLock: ScreenWakeLock;
+};

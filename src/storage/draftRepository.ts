@@ -1,0 +1,28 @@
+import type {Tags} from '../domain/records/Annotation';
+import type {Reading} from '../domain/records/Reading';
+import {createUpsertCommand} from './createUpsertCommand';
+import type {RecordStore} from './RecordStore';
+import type {SqlCommand} from './SqlDatabase';
+
+/** A finished reading that the user has neither saved nor discarded. */
+export type ReadingDraft = {reading: Reading; tags: Tags};
+
+export async function findDraft(
+  store: RecordStore,
+): Promise<ReadingDraft | null> {
+  const row = await store.selectFirstRow<{draftJson: string}>(
+    'SELECT draftJson FROM readingDraft',
+  );
+  return row && JSON.parse(row.draftJson);
+}
+
+export function createSaveDraftCommand(draft: ReadingDraft): SqlCommand {
+  return createUpsertCommand('readingDraft', {
+    id: 1,
+    draftJson: JSON.stringify(draft),
+  });
+}
+
+export function createDeleteDraftCommand(): SqlCommand {
+  return ['DELETE FROM readingDraft', []];
+}

@@ -1,0 +1,101 @@
+import type {Readiness} from '../domain/readiness/calculateReadiness';
+import type {
+  Reading,
+  ReadingSeries,
+  ReadingSummary,
+} from '../domain/records/Reading';
+import type {DateRange} from '../domain/time/localDate';
+import {createUpsertCommand} from './createUpsertCommand';
+import type {RecordStore} from './RecordStore';
+import type {SqlCommand, SqlValue} from './SqlDatabase';
+
+type ReadingRow = Omit<ReadingSummary, 'shortened'> & {shortened: number};
+
+/** clauses follows the FROM clause, in which the table has the alias record. */
+export async function selectReadings(
+  store: RecordStore,
+  clauses: string,
+  params: SqlValue[] = [],
+): Promise<ReadingSummary[]> {
+  const rows = await store.selectRows<ReadingRow>(
+    `SELECT * FROM readings AS record ${clauses}`,
+    params,
+  );
+  return rows.map(row => ({...row, shortened: row.shortened === 1}));
+}
+
+export async function findReading(
+  store: RecordStore,
+  id: string,
+): Promise<Reading | null> {
+  const [summary] = await selectReadings(store, 'WHERE id = ?', [id]);
+  const seriesRow = await store.selectFirstRow<{seriesJson: string}>(
+    'SELECT seriesJson FROM readingSeries WHERE readingId = ?',
+    [id],
+  );
+  if (!summary || !seriesRow) {
+    return null;
+  }
+  const series: ReadingSeries = JSON.parse(seriesRow.seriesJson);
+  return {...summary, ...series};
+}
+
+export async function findLatestReading(
+  store: RecordStore,
+): Promise<ReadingSummary | null> {
+  const readings = await selectReadings(
+    store,
+    'ORDER BY startedAtEpochMs DESC LIMIT 1',
+  );
+  return readings[0] ?? null;
+}
+
+/** Returns the oldest reading first. */
+export function listReadingsByDate(
+  store: RecordStore,
+  {startDate, endDate}: DateRange,
+): Promise<ReadingSummary[]> {
+  return selectReadings(
+    store,
+    'WHERE localDate BETWEEN ? AND ? ORDER BY startedAtEpochMs',
+    [startDate, endDate],
+  );
+}
+
+/** Both bounds are inclusive. */
+export function listReadingsByTime(
+  store: RecordStore,
+  startEpochMs: number,
+  endEpochMs: number,
+): Promise<ReadingSummary[]> {
+  return selectReadings(store, 'WHERE startedAtEpochMs BETWEEN ? AND ?', [
+    startEpochMs,
+    endEpochMs,
+  ]);
+}
+
+export function createSaveReadingCommands(reading: Reading): SqlCommand[] {
+  const {rrRaw, rrClean, gapIndexes, artefactIndexes, ...summary} = reading;
+  const series: ReadingSeries = {rrRaw, rrClean, gapIndexes, artefactIndexes};
+  return [
+    createUpsertCommand('readings', summary),
+    createUpsertCommand('readingSeries', {
+      readingId: reading.id,
+      seriesJson: JSON.stringify(series),
+    }),
+  ];
+}
+
+export function createSetReadinessCommand(
+  id: string,
+  readiness: Readiness,
+): SqlCommand {
+  return ['UPDATE readings SET readiness = ? WHERE id = ?', [readiness, id]];
+}
+
+export function createDeleteReadingCommands(id: string): SqlCommand[] {
+  return [
+    ['DELETE FROM readings WHERE id = ?', [id]],
+    ['DELETE FROM readingSeries WHERE readingId = ?', [id]],
+  ];
+}

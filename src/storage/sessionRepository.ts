@@ -1,0 +1,51 @@
+import type {Session} from '../domain/records/Session';
+import type {DateRange} from '../domain/time/localDate';
+import {createUpsertCommand} from './createUpsertCommand';
+import type {RecordStore} from './RecordStore';
+import type {SqlCommand, SqlValue} from './SqlDatabase';
+
+type SessionRow = Omit<Session, 'sensorUsed'> & {sensorUsed: number};
+
+/** clauses follows the FROM clause, in which the table has the alias record. */
+export async function selectSessions(
+  store: RecordStore,
+  clauses: string,
+  params: SqlValue[] = [],
+): Promise<Session[]> {
+  const rows = await store.selectRows<SessionRow>(
+    `SELECT * FROM sessions AS record ${clauses}`,
+    params,
+  );
+  return rows.map(row => ({...row, sensorUsed: row.sensorUsed === 1}));
+}
+
+export async function findSession(
+  store: RecordStore,
+  id: string,
+): Promise<Session | null> {
+  const sessions = await selectSessions(store, 'WHERE id = ?', [id]);
+  return sessions[0] ?? null;
+}
+
+/** Returns the oldest session first. */
+export function listSessionsByDate(
+  store: RecordStore,
+  {startDate, endDate}: DateRange,
+): Promise<Session[]> {
+  return selectSessions(
+    store,
+    'WHERE localDate BETWEEN ? AND ? ORDER BY startedAtEpochMs',
+    [startDate, endDate],
+  );
+}
+
+export function createSaveSessionCommand(session: Session): SqlCommand {
+  return createUpsertCommand('sessions', session);
+}
+
+export function createDeleteSessionCommands(id: string): SqlCommand[] {
+  return [
+    ['DELETE FROM sessions WHERE id = ?', [id]],
+    ['DELETE FROM resonanceResults WHERE sessionId = ?', [id]],
+  ];
+}

@@ -1,0 +1,26 @@
+import type {TrainingState} from '../domain/training/trainingProgram';
+import {createUpsertCommand} from './createUpsertCommand';
+import type {RecordStore} from './RecordStore';
+import type {SqlCommand} from './SqlDatabase';
+
+const INITIAL_TRAINING_STATE: TrainingState = {
+  startDate: null,
+  streakDays: 0,
+  lastDoneDate: null,
+  resonancePaceBpm: null,
+};
+
+export async function getTrainingState(
+  store: RecordStore,
+): Promise<TrainingState> {
+  const row = await store.selectFirstRow<TrainingState>(
+    'SELECT startDate, streakDays, lastDoneDate, resonancePaceBpm FROM trainingState',
+  );
+  return row ?? INITIAL_TRAINING_STATE;
+}
+
+export function createSaveTrainingStateCommand(
+  state: TrainingState,
+): SqlCommand {
+  return createUpsertCommand('trainingState', {id: 1, ...state});
+}

@@ -1,0 +1,39 @@
+import type {ReadingAssessment} from '../../domain/readiness/assessReading';
+import type {ReadingSummary} from '../../domain/records/Reading';
+import type {LocalDate} from '../../domain/time/localDate';
+import {findRecordDateRange} from '../../storage/findRecordDateRange';
+import {
+  findLatestReading,
+  listReadingsByDate,
+} from '../../storage/readingRepository';
+import type {RecordStore} from '../../storage/RecordStore';
+import {loadReadingAssessment} from './loadReadingAssessment';
+
+export type HomeSummary = {
+  hasRecords: boolean;
+  latestReading: ReadingSummary | null;
+  hasReadingToday: boolean;
+  /** The assessment of today's latest good or fair reading. */
+  todayAssessment: ReadingAssessment | null;
+};
+
+export async function loadHomeSummary(
+  store: RecordStore,
+  today: LocalDate,
+): Promise<HomeSummary> {
+  const todayReadings = await listReadingsByDate(store, {
+    startDate: today,
+    endDate: today,
+  });
+  const reliableReading = todayReadings
+    .filter(({qualityGrade}) => qualityGrade !== 'poor')
+    .at(-1);
+  return {
+    hasRecords: (await findRecordDateRange(store)) !== null,
+    latestReading: await findLatestReading(store),
+    hasReadingToday: todayReadings.length > 0,
+    todayAssessment: reliableReading
+      ? await loadReadingAssessment(store, reliableReading)
+      : null,
+  };
+}

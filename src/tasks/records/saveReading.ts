@@ -1,0 +1,26 @@
+import {createReplaceTagsCommands} from '../../storage/annotationRepository';
+import {
+  createDeleteDraftCommand,
+  type ReadingDraft,
+} from '../../storage/draftRepository';
+import {createSaveReadingCommands} from '../../storage/readingRepository';
+import type {RecordStore} from '../../storage/RecordStore';
+import {loadReadingAssessment} from './loadReadingAssessment';
+
+/** Upserts the reading with its readiness and tags, and clears the draft. */
+export function saveReading(
+  store: RecordStore,
+  {reading, tags}: ReadingDraft,
+): Promise<void> {
+  return store.writeBatch(async () => {
+    const {readiness} = await loadReadingAssessment(store, reading);
+    return [
+      ...createSaveReadingCommands({...reading, readiness}),
+      ...createReplaceTagsCommands(
+        {recordType: 'reading', recordId: reading.id},
+        tags,
+      ),
+      createDeleteDraftCommand(),
+    ];
+  });
+}

@@ -1,0 +1,46 @@
+import type {Session} from '../../domain/records/Session';
+import {
+  creditTrainingTime,
+  sumTrainingSec,
+} from '../../domain/training/trainingProgram';
+import type {RecordStore} from '../../storage/RecordStore';
+import {
+  createSaveSessionCommand,
+  listSessionsByDate,
+} from '../../storage/sessionRepository';
+import type {SqlCommand} from '../../storage/SqlDatabase';
+import {
+  createSaveTrainingStateCommand,
+  getTrainingState,
+} from '../../storage/trainingRepository';
+
+async function createTrainingCreditCommand(
+  store: RecordStore,
+  session: Session,
+): Promise<SqlCommand> {
+  const date = session.localDate;
+  const storedSessions = await listSessionsByDate(store, {
+    startDate: date,
+    endDate: date,
+  });
+  const otherSessions = storedSessions.filter(({id}) => id !== session.id);
+  const doneSec = sumTrainingSec([...otherSessions, session]);
+  const state = await getTrainingState(store);
+  return createSaveTrainingStateCommand(
+    creditTrainingTime(state, date, doneSec),
+  );
+}
+
+/** Upserts session and, in training mode, credits its date. Idempotent. */
+export function saveSession(
+  store: RecordStore,
+  session: Session,
+): Promise<void> {
+  return store.writeBatch(async () => {
+    const commands = [createSaveSessionCommand(session)];
+    if (session.mode === 'training') {
+      commands.push(await createTrainingCreditCommand(store, session));
+    }
+    return commands;
+  });
+}
