@@ -1,0 +1,74 @@
+import {v4 as createUuid} from 'uuid';
+import {calculateMeanSwing} from '../../domain/breathing/analyzeSwing';
+import {createSession} from '../../domain/records/createSession';
+import type {RecordStore} from '../../storage/RecordStore';
+import type {Unsubscribe} from '../../utils/Emitter';
+import {ObservableState} from '../../utils/ObservableState';
+import {saveSession} from '../records/saveSession';
+import type {BreathingSessionController} from './BreathingSessionController';
+import type {SwingTracker} from './SwingTracker';
+
+const MIN_SAVED_DURATION_MS = 30_000;
+
+type SaveStatus = 'inProgress' | 'tooShort' | 'saving' | 'saved' | 'failed';
+
+/** Writes the Session record of a running or finished session. */
+export class SessionRecorder extends ObservableState<SaveStatus> {
+  readonly sessionId = createUuid();
+  private readonly startedAtEpochMs = Date.now();
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly controller: BreathingSessionController,
+    private readonly swingTracker: SwingTracker,
+  ) {
+    super('inProgress');
+  }
+
+  saveOnFinish(): Unsubscribe {
+    return this.controller.subscribe(() => {
+      const {status} = this.controller.getState();
+      if (status === 'completed' || status === 'stopped') {
+        this.saveFinishedSession();
+      }
+    });
+  }
+
+  hasMinimumDuration(): boolean {
+    return this.controller.getState().elapsedMs >= MIN_SAVED_DURATION_MS;
+  }
+
+  /** Stores the progress so far, in case the process is terminated. */
+  saveCheckpoint(): void {
+    if (this.getState() === 'inProgress' && this.hasMinimumDuration()) {
+      // saveFinishedSession repeats this write and reports its failure.
+      this.writeRecord().catch(() => {});
+    }
+  }
+
+  saveFinishedSession = (): void => {
+    if (!this.hasMinimumDuration()) {
+      this.setState('tooShort');
+      return;
+    }
+    this.setState('saving');
+    this.writeRecord().then(
+      () => this.setState('saved'),
+      () => this.setState('failed'),
+    );
+  };
+
+  private writeRecord(): Promise<void> {
+    const {plan} = this.controller;
+    const {elapsedMs} = this.controller.getState();
+    const blockAnalyses = this.swingTracker.analyzeBlocks();
+    const session = createSession(plan, {
+      id: this.sessionId,
+      startedAtEpochMs: this.startedAtEpochMs,
+      elapsedMs,
+      meanSwingBpm: calculateMeanSwing(blockAnalyses),
+      sensorUsed: blockAnalyses.some(({beatCount}) => beatCount > 0),
+    });
+    return saveSession(this.store, session);
+  }
+}

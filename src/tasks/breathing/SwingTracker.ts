@@ -1,0 +1,119 @@
+import {
+  analyzeSwing,
+  type PacedBeat,
+  type SwingAnalysis,
+} from '../../domain/breathing/analyzeSwing';
+import type {PacerPosition} from '../../domain/breathing/SessionPlan';
+import {combineSubscriptions, type Unsubscribe} from '../../utils/Emitter';
+import {ObservableState} from '../../utils/ObservableState';
+import type {StrapSignal} from '../strap/StrapSignal';
+import type {BreathingSessionController} from './BreathingSessionController';
+
+// Covers the 60 s curve and the neighbors that classify its oldest beats.
+const TRAILING_WINDOW_MS = 70_000;
+
+type LiveSwing = {
+  /** The swing of the last complete cycle; null when that cycle is unusable. */
+  swingBpm: number | null;
+  /** The corrected intervals of the trailing window. */
+  rrClean: number[];
+};
+
+type BlockLog = {beats: PacedBeat[]; interruptedCycleIndexes: Set<number>};
+
+/** Assigns beats to pacer cycles. Live values use a trailing window, so their cost is constant. */
+export class SwingTracker extends ObservableState<LiveSwing> {
+  private readonly blockLogs: BlockLog[];
+  private trailingBeats: (PacedBeat & {
+    blockIndex: number;
+    elapsedMs: number;
+  })[] = [];
+  /** null before the first beat and after signal loss. */
+  private lastBeatPosition: PacerPosition | null = null;
+  private wasClockInterrupted = false;
+
+  constructor(private readonly controller: BreathingSessionController) {
+    super({swingBpm: null, rrClean: []});
+    this.blockLogs = controller.plan.blocks.map(() => ({
+      beats: [],
+      interruptedCycleIndexes: new Set(),
+    }));
+  }
+
+  trackSignal(signal: StrapSignal): Unsubscribe {
+    return combineSubscriptions(
+      this.controller.subscribe(() => this.handleClockChange()),
+      signal.subscribeToRrIntervals(rrIntervalsMs =>
+        this.addBeats(rrIntervalsMs),
+      ),
+      signal.subscribeToLoss(() => this.handleSignalLoss()),
+    );
+  }
+
+  analyzeBlocks(): SwingAnalysis[] {
+    return this.blockLogs.map(log =>
+      analyzeSwing(log.beats, log.interruptedCycleIndexes),
+    );
+  }
+
+  private addBeats(rrIntervalsMs: readonly number[]): void {
+    const {status, position, elapsedMs} = this.controller.getState();
+    if (status !== 'running' || !position) {
+      return;
+    }
+    if (!this.lastBeatPosition) {
+      // The signal began partway through this cycle.
+      this.markInterrupted(position);
+    }
+    this.lastBeatPosition = position;
+
+    const {blockIndex, cycleIndex} = position;
+    const log = this.blockLogs[blockIndex];
+    const beats = rrIntervalsMs.map(rrMs => ({
+      rrMs,
+      cycleIndex,
+      blockIndex,
+      elapsedMs,
+    }));
+    log.beats.push(...beats);
+    this.trailingBeats = [...this.trailingBeats, ...beats].filter(
+      beat =>
+        beat.blockIndex === blockIndex &&
+        elapsedMs - beat.elapsedMs <= TRAILING_WINDOW_MS,
+    );
+
+    const {rrClean, cycleSwingsBpm} = analyzeSwing(
+      this.trailingBeats,
+      log.interruptedCycleIndexes,
+    );
+    this.setState({
+      rrClean,
+      swingBpm: cycleSwingsBpm.get(cycleIndex - 1) ?? null,
+    });
+  }
+
+  private handleClockChange(): void {
+    const {status, position} = this.controller.getState();
+    const isClockInterrupted = status !== 'running' && status !== 'completed';
+    // The clock advances in the background, so it can resume in another cycle.
+    if (isClockInterrupted || this.wasClockInterrupted) {
+      this.markInterrupted(position);
+    }
+    this.wasClockInterrupted = isClockInterrupted;
+  }
+
+  private handleSignalLoss(): void {
+    this.markInterrupted(this.lastBeatPosition);
+    this.lastBeatPosition = null;
+    this.trailingBeats = [];
+    this.setState({swingBpm: null, rrClean: []});
+  }
+
+  private markInterrupted(position: PacerPosition | null): void {
+    if (position) {
+      this.blockLogs[position.blockIndex].interruptedCycleIndexes.add(
+        position.cycleIndex,
+      );
+    }
+  }
+}

@@ -1,0 +1,234 @@
+import {v4 as createUuid} from 'uuid';
+import {createReading} from '../../domain/records/createReading';
+import type {Reading, ReadingLengthSec} from '../../domain/records/Reading';
+import {getMsUntilCountdownTick, toCountdownSec} from '../../utils/countdown';
+import {ObservableState} from '../../utils/ObservableState';
+
+const SETTLING_MS = 10_000;
+const START_TIMEOUT_MS = 30_000;
+const RECONNECT_TIMEOUT_MS = 10_000;
+const MAX_TOTAL_GAP_MS = 30_000;
+const MIN_SHORTENED_MS = 60_000;
+
+export type ReadingOptions = Pick<Reading, 'position' | 'sensorId'> & {
+  lengthSec: ReadingLengthSec;
+};
+
+type Stage = 'waiting' | 'settling' | 'recording' | 'reconnecting';
+
+export type ActiveReadingState = Pick<Reading, 'rrRaw' | 'gapIndexes'> & {
+  status: 'active';
+  stage: Stage;
+  /** Seconds until the stage ends. */
+  stageRemainingSec: number;
+  /** Seconds of recording time that are still needed. */
+  recordingRemainingSec: number;
+};
+
+export type ReadingFailureReason =
+  'noSignal' | 'signalLost' | 'unusableSignal' | 'backgrounded';
+
+/** Every status except 'active' is terminal. 'interrupted' holds a shortened reading. */
+export type ReadingRecorderState =
+  | ActiveReadingState
+  | {status: 'completed' | 'interrupted'; reading: Reading}
+  | {status: 'failed'; reason: ReadingFailureReason};
+
+function getNowMs(): number {
+  return Math.round(performance.now());
+}
+
+/** Times one reading: waiting → settling → recording ⇄ reconnecting. */
+export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
+  private readonly lengthMs: number;
+  private stage: Stage = 'waiting';
+  private rrRaw: number[] = [];
+  private gapIndexes: number[] = [];
+  private startedAtEpochMs = 0;
+  /** Recording time up to lastBeatAtMs. */
+  private recordedMs = 0;
+  private totalGapMs = 0;
+  private hasConnected = false;
+  private timer?: ReturnType<typeof setTimeout>;
+
+  // Values of getNowMs().
+  private startDeadlineMs = 0;
+  private settlingEndMs = 0;
+  private lastBeatAtMs = 0;
+  private reconnectDeadlineMs = 0;
+
+  constructor(private readonly options: ReadingOptions) {
+    super({
+      status: 'active',
+      stage: 'waiting',
+      stageRemainingSec: toCountdownSec(START_TIMEOUT_MS),
+      recordingRemainingSec: options.lengthSec,
+      rrRaw: [],
+      gapIndexes: [],
+    });
+    this.lengthMs = options.lengthSec * 1000;
+  }
+
+  startReading(): void {
+    this.startDeadlineMs = getNowMs() + START_TIMEOUT_MS;
+    this.processEvent();
+  }
+
+  /** The start timeout restarts at the first connection only. */
+  handleConnect(): void {
+    this.processEvent(nowMs => {
+      if (!this.hasConnected) {
+        this.hasConnected = true;
+        this.startDeadlineMs = nowMs + START_TIMEOUT_MS;
+      }
+    });
+  }
+
+  handleRrIntervals = (rrIntervalsMs: readonly number[]): void => {
+    this.processEvent(nowMs => {
+      if (this.stage === 'waiting') {
+        this.stage = 'settling';
+        this.settlingEndMs = nowMs + SETTLING_MS;
+      } else if (this.stage !== 'settling') {
+        this.recordBeats(rrIntervalsMs, nowMs);
+      }
+    });
+  };
+
+  handleSignalLoss = (): void => {
+    this.processEvent(nowMs => {
+      if (this.rrRaw.length === 0) {
+        // The last beat arrived during settling, even if the loss is detected after it.
+        this.stage = 'waiting';
+      } else if (this.stage === 'recording') {
+        const gapLimitMs =
+          this.lastBeatAtMs + MAX_TOTAL_GAP_MS - this.totalGapMs;
+        this.stage = 'reconnecting';
+        // A total of exactly MAX_TOTAL_GAP_MS is allowed.
+        this.reconnectDeadlineMs = Math.min(
+          nowMs + RECONNECT_TIMEOUT_MS,
+          gapLimitMs + 1,
+        );
+      }
+    });
+  };
+
+  handleBackground = (): void => {
+    this.processEvent(() =>
+      this.setState({status: 'failed', reason: 'backgrounded'}),
+    );
+  };
+
+  dispose(): void {
+    clearTimeout(this.timer);
+  }
+
+  private isActive(): boolean {
+    return this.getState().status === 'active';
+  }
+
+  // Deadlines are applied before the event, so that the result does not depend
+  // on whether a late timer or a packet runs first.
+  private processEvent(applyEvent?: (nowMs: number) => void): void {
+    clearTimeout(this.timer);
+    const nowMs = getNowMs();
+    this.endExpiredStages(nowMs);
+    if (applyEvent && this.isActive()) {
+      applyEvent(nowMs);
+      this.endExpiredStages(nowMs);
+    }
+    if (this.isActive()) {
+      const stageRemainingMs = this.getStageDeadlineMs() - nowMs;
+      this.timer = setTimeout(
+        () => this.processEvent(),
+        getMsUntilCountdownTick(stageRemainingMs),
+      );
+      this.publishProgress(stageRemainingMs);
+    }
+  }
+
+  private getStageDeadlineMs(): number {
+    switch (this.stage) {
+      case 'waiting':
+        return this.startDeadlineMs;
+      case 'settling':
+        return Math.min(this.settlingEndMs, this.startDeadlineMs);
+      case 'recording':
+        return this.lastBeatAtMs + this.lengthMs - this.recordedMs;
+      case 'reconnecting':
+        return this.reconnectDeadlineMs;
+    }
+  }
+
+  private endExpiredStages(nowMs: number): void {
+    while (this.isActive() && nowMs >= this.getStageDeadlineMs()) {
+      if (this.stage === 'recording') {
+        this.finishReading('completed', this.lengthMs);
+      } else if (this.stage === 'reconnecting') {
+        this.finishReading('interrupted', this.recordedMs);
+      } else if (
+        this.stage === 'settling' &&
+        this.settlingEndMs <= this.startDeadlineMs
+      ) {
+        this.stage = 'recording';
+        this.lastBeatAtMs = this.settlingEndMs;
+        this.startedAtEpochMs = Date.now();
+      } else {
+        this.setState({status: 'failed', reason: 'noSignal'});
+      }
+    }
+  }
+
+  private recordBeats(rrIntervalsMs: readonly number[], nowMs: number): void {
+    if (this.stage === 'reconnecting') {
+      this.stage = 'recording';
+      this.totalGapMs += nowMs - this.lastBeatAtMs;
+      this.gapIndexes = [...this.gapIndexes, this.rrRaw.length];
+    } else {
+      this.recordedMs += nowMs - this.lastBeatAtMs;
+    }
+    this.lastBeatAtMs = nowMs;
+    this.rrRaw = [...this.rrRaw, ...rrIntervalsMs];
+  }
+
+  private publishProgress(stageRemainingMs: number): void {
+    const {stage, rrRaw, gapIndexes} = this;
+    const recordingRemainingMs =
+      stage === 'recording'
+        ? stageRemainingMs
+        : this.lengthMs - this.recordedMs;
+    this.setState({
+      status: 'active',
+      stage,
+      stageRemainingSec: toCountdownSec(stageRemainingMs),
+      recordingRemainingSec: toCountdownSec(recordingRemainingMs),
+      rrRaw,
+      gapIndexes,
+    });
+  }
+
+  private finishReading(
+    status: 'completed' | 'interrupted',
+    recordedMs: number,
+  ): void {
+    if (recordedMs < MIN_SHORTENED_MS) {
+      this.setState({status: 'failed', reason: 'signalLost'});
+      return;
+    }
+    const reading = createReading({
+      id: createUuid(),
+      startedAtEpochMs: this.startedAtEpochMs,
+      position: this.options.position,
+      sensorId: this.options.sensorId,
+      rrRaw: this.rrRaw,
+      gapIndexes: this.gapIndexes,
+      shortened: status === 'interrupted',
+      recordedMs,
+    });
+    this.setState(
+      reading
+        ? {status, reading}
+        : {status: 'failed', reason: 'unusableSignal'},
+    );
+  }
+}

@@ -1,0 +1,50 @@
+import type {AdapterState, StrapSource} from '../../services/StrapSource';
+import type {Unsubscribe} from '../../utils/Emitter';
+import {ObservableState} from '../../utils/ObservableState';
+
+export type BluetoothStatus = 'unknown' | 'permissionDenied' | AdapterState;
+
+/** Tracks permission and adapter state. Makes no call before requestAccess. */
+export class BluetoothAccess extends ObservableState<BluetoothStatus> {
+  private isPermissionPending = false;
+  private stopWatchingAdapter: Unsubscribe | null = null;
+
+  constructor(private readonly source: StrapSource) {
+    super('unknown');
+  }
+
+  /** Shows the system prompt unless permission is granted or being requested. */
+  requestAccess(): void {
+    this.resolvePermission(() => this.source.requestPermission());
+  }
+
+  /** Detects a permission granted in system settings, without a prompt. */
+  recheckPermission(): void {
+    if (this.getState() === 'permissionDenied') {
+      this.resolvePermission(() => this.source.checkPermission());
+    }
+  }
+
+  dispose(): void {
+    this.stopWatchingAdapter?.();
+    this.stopWatchingAdapter = null;
+  }
+
+  private async resolvePermission(
+    getPermission: () => Promise<boolean>,
+  ): Promise<void> {
+    if (this.isPermissionPending || this.stopWatchingAdapter) {
+      return;
+    }
+    this.isPermissionPending = true;
+    const isGranted = await getPermission().catch(() => false);
+    this.isPermissionPending = false;
+    if (isGranted) {
+      this.stopWatchingAdapter = this.source.watchAdapterState(state =>
+        this.setState(state),
+      );
+    } else {
+      this.setState('permissionDenied');
+    }
+  }
+}
