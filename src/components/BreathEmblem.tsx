@@ -1,0 +1,10 @@
+import {ProgressRing} from './charts/ProgressRing';
+import {Icon} from './Icon';
+
+export function BreathEmblem() {
+  return (
+    <ProgressRing fraction={0} isDecorative>
+      <Icon name="weather-windy" size={84} color="primary" />
+    </ProgressRing>
+  );
+}

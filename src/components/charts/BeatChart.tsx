@@ -1,0 +1,119 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {extent, sum} from 'simple-statistics';
+import {useLocale} from '../../contexts/LocaleContext';
+import {toHeartRateBpm} from '../../domain/hrv/toHeartRateBpm';
+import {useLayoutWidth} from '../../hooks/useLayoutWidth';
+import {formatDuration} from '../../i18n/formatDuration';
+import {AppText} from '../AppText';
+import {Card} from '../layout/Card';
+import {BEAT_PLOT_HEIGHT, BeatPlot, type BeatPoint} from './BeatPlot';
+import {getAxisDomain} from './getAxisDomain';
+
+const LIVE_WINDOW_SEC = 60;
+
+type Props = {
+  /** 'rr' is the tachogram. */
+  metric: 'rr' | 'heartRate';
+  rrClean: readonly number[];
+  artefactIndexes?: readonly number[];
+  gapIndexes?: readonly number[];
+  /** Shows the last LIVE_WINDOW_SEC instead of the whole series. */
+  isLive?: boolean;
+};
+
+// The last beat is at the right edge; beats older than windowMs are omitted.
+function createBeatPoints(
+  {metric, rrClean, artefactIndexes, gapIndexes}: Props,
+  windowMs: number,
+): BeatPoint[] {
+  const artefactIndexSet = new Set(artefactIndexes);
+  const gapIndexSet = new Set(gapIndexes);
+  const points: BeatPoint[] = [];
+  let ageMs = 0;
+  for (
+    let index = rrClean.length - 1;
+    index >= 0 && ageMs <= windowMs;
+    index--
+  ) {
+    const rrMs = rrClean[index];
+    points.push({
+      timeFraction: 1 - ageMs / windowMs,
+      value: metric === 'rr' ? rrMs : toHeartRateBpm(rrMs),
+      isCorrected: artefactIndexSet.has(index),
+      isAfterGap: gapIndexSet.has(index),
+    });
+    ageMs += rrMs;
+  }
+  return points.reverse();
+}
+
+function BeatChartView(props: Props) {
+  const {t, formatBpm, formatMs} = useLocale();
+  const {width, onLayout} = useLayoutWidth();
+  const {title, caption, formatValue, axisStep} =
+    props.metric === 'rr'
+      ? {
+          title: t('chart.tachogram'),
+          caption: t('chart.tachogramLegend'),
+          formatValue: formatMs,
+          axisStep: 50,
+        }
+      : {
+          title: t('explanations.heartRate.title'),
+          caption: t('units.bpmSymbol'),
+          formatValue: formatBpm,
+          axisStep: 5,
+        };
+
+  const windowSec = props.isLive
+    ? LIVE_WINDOW_SEC
+    : sum(props.rrClean.slice(1)) / 1000;
+  const points = createBeatPoints(props, windowSec * 1000);
+  const hasLine = points.length >= 2;
+  const [min, max] = hasLine ? extent(points.map(({value}) => value)) : [0, 0];
+  const summary = hasLine
+    ? t('chart.summary', {title, min: formatValue(min), max: formatValue(max)})
+    : t('chart.waiting');
+  const xLabels = props.isLive
+    ? [
+        t('chart.secondsAgo', {value: windowSec}),
+        t('chart.secondsAgo', {value: windowSec / 2}),
+        t('chart.now'),
+      ]
+    : [0, windowSec / 2, windowSec].map(timeSec =>
+        formatDuration(Math.round(timeSec)),
+      );
+
+  return (
+    <Card title={title} caption={caption}>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={onLayout}
+        style={styles.plot}>
+        {!hasLine && (
+          <AppText variant="label" color="textSecondary" isCentered>
+            {summary}
+          </AppText>
+        )}
+        {hasLine && width > 0 && (
+          <BeatPlot
+            width={width}
+            points={points}
+            yDomain={getAxisDomain(min, max, axisStep)}
+            xLabels={xLabels}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+/** A per-beat line chart. Memoized, so that countdown ticks do not redraw it. */
+export const BeatChart = memo(BeatChartView);
+
+const styles = StyleSheet.create({
+  plot: {height: BEAT_PLOT_HEIGHT, justifyContent: 'center'},
+});

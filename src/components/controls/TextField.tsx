@@ -1,0 +1,41 @@
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TEXT_VARIANTS,
+} from '../../theme/metrics';
+
+type Props = Omit<TextInputProps, 'style'> & {label: string};
+
+export function TextField({label, ...inputProps}: Props) {
+  const {colors} = useTheme();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.textSecondary}
+      {...inputProps}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        {
+          color: colors.text,
+          backgroundColor: colors.surfaceVariant,
+          borderColor: colors.textSecondary,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SPACING.md,
+    borderRadius: RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+  multiline: {height: 88, textAlignVertical: 'top'},
+});

@@ -1,0 +1,51 @@
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {CARD_SHADOW, RADIUS, SPACING} from '../../theme/metrics';
+import {AppText} from '../AppText';
+import {Row} from './Row';
+
+type Props = ViewProps & {
+  title?: string;
+  /** Appears beside title. */
+  caption?: string;
+  isTinted?: boolean;
+};
+
+export function Card({
+  title,
+  caption,
+  isTinted,
+  style,
+  children,
+  ...viewProps
+}: Props) {
+  const {colors} = useTheme();
+  const backgroundColor = isTinted ? colors.surfaceVariant : colors.surface;
+  return (
+    <View {...viewProps} style={[styles.card, {backgroundColor}, style]}>
+      {title !== undefined && (
+        <Row isJustified>
+          <AppText role="heading" variant="bodyBold">
+            {title}
+          </AppText>
+          {caption !== undefined && (
+            <AppText variant="label" color="textSecondary">
+              {caption}
+            </AppText>
+          )}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: RADIUS,
+    boxShadow: CARD_SHADOW,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,82 @@
+import {StyleSheet, View} from 'react-native';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {SPACING} from '../../theme/metrics';
+import {AppText} from '../AppText';
+
+const MARKER_SIZE = 20;
+const MARKER_LABEL_WIDTH = 72;
+const TRACK_HEIGHT = 10;
+const MIN_MARGIN_MS = 5;
+
+type Props = {rmssdMs: number; lowMs: number; highMs: number};
+
+/** Plots rmssdMs against the baseline band on a horizontal scale. */
+export function BaselineBand({rmssdMs, lowMs, highMs}: Props) {
+  const {t, formatMs, formatNumber} = useLocale();
+  const {colors} = useTheme();
+  const minMs = Math.min(rmssdMs, lowMs);
+  const spanMs = Math.max(rmssdMs, highMs) - minMs;
+  const marginMs = Math.max(spanMs / 2, MIN_MARGIN_MS);
+  const getPercent = (valueMs: number) =>
+    (100 * (valueMs - minMs + marginMs)) / (spanMs + 2 * marginMs);
+
+  return (
+    <View accessible style={styles.container}>
+      <View>
+        <View style={[styles.track, {backgroundColor: colors.track}]}>
+          <View
+            style={[
+              styles.band,
+              {
+                left: `${getPercent(lowMs)}%`,
+                width: `${getPercent(highMs) - getPercent(lowMs)}%`,
+                backgroundColor: colors.accent,
+              },
+            ]}
+          />
+        </View>
+        <View style={[styles.marker, {left: `${getPercent(rmssdMs)}%`}]}>
+          <AppText variant="captionBold" isCentered>
+            {formatNumber(rmssdMs)}
+          </AppText>
+          <View
+            style={[
+              styles.dot,
+              {backgroundColor: colors.text, borderColor: colors.surface},
+            ]}
+          />
+        </View>
+      </View>
+      <AppText variant="label" color="textSecondary" isCentered>
+        {t('result.baselineBand', {
+          low: formatNumber(lowMs),
+          high: formatMs(highMs),
+        })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: SPACING.xs},
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: (MARKER_SIZE - TRACK_HEIGHT) / 2,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
+  band: {height: TRACK_HEIGHT, minWidth: 2},
+  marker: {
+    width: MARKER_LABEL_WIDTH,
+    marginLeft: -MARKER_LABEL_WIDTH / 2,
+    alignItems: 'center',
+  },
+  dot: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: MARKER_SIZE / 2,
+    borderWidth: 2,
+  },
+});

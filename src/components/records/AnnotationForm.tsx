@@ -1,0 +1,47 @@
+import {useLocale} from '../../contexts/LocaleContext';
+import {
+  type Annotation,
+  getNoteLength,
+  MAX_NOTE_LENGTH,
+  toggleTag,
+  truncateNote,
+} from '../../domain/records/Annotation';
+import {AppText} from '../AppText';
+import {TextField} from '../controls/TextField';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
+import {TagPicker} from './TagPicker';
+
+type Props = {
+  annotation: Annotation;
+  onChange: (annotation: Annotation) => void;
+};
+
+export function AnnotationForm({annotation: {tags, note}, onChange}: Props) {
+  const {t} = useLocale();
+  const length = getNoteLength(note);
+  const lengthKey = length < MAX_NOTE_LENGTH ? 'length' : 'limitReached';
+  return (
+    <Card>
+      <TagPicker
+        selectedTags={tags}
+        onPress={tag => onChange({note, tags: toggleTag(tags, tag)})}
+      />
+      <Row isJustified>
+        <AppText>{t('note.label')}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t(`note.${lengthKey}`, {length, max: MAX_NOTE_LENGTH})}
+        </AppText>
+      </Row>
+      <TextField
+        label={t('note.label')}
+        placeholder={t('note.placeholder')}
+        multiline
+        value={note}
+        // At the limit, typing mid-text would otherwise truncate the note's end.
+        maxLength={length < MAX_NOTE_LENGTH ? undefined : note.length}
+        onChangeText={text => onChange({tags, note: truncateNote(text)})}
+      />
+    </Card>
+  );
+}

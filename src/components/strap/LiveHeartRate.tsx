@@ -1,0 +1,16 @@
+import {useLocale} from '../../contexts/LocaleContext';
+import {useHeartRate} from '../../hooks/useHeartRate';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Row} from '../layout/Row';
+
+export function LiveHeartRate() {
+  const {t, formatBpm} = useLocale();
+  const value = formatBpm(useHeartRate());
+  return (
+    <Row accessible aria-label={t('player.heartRate', {value})}>
+      <Icon name="heart" color="error" size={20} />
+      <AppText variant="heading">{value}</AppText>
+    </Row>
+  );
+}

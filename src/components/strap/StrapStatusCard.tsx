@@ -1,0 +1,84 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useStrapConnection} from '../../contexts/StrapContext';
+import type {StrapStatus} from '../../tasks/strap/getStrapStatus';
+import type {ScanStatus} from '../../tasks/strap/StrapScanner';
+import {Button} from '../controls/Button';
+import {SystemSettingsButton} from '../controls/SystemSettingsButton';
+import {Spinner} from '../feedback/Spinner';
+import {StatusCard} from '../feedback/StatusCard';
+import type {IconName} from '../Icon';
+
+type Props = {status: StrapStatus | ScanStatus};
+
+const STATUS_ICONS: Record<Props['status'], IconName> = {
+  unsupported: 'cellphone-off',
+  permissionDenied: 'lock-outline',
+  poweredOff: 'bluetooth-off',
+  locationOff: 'map-marker-off-outline',
+  scanning: 'bluetooth-audio',
+  noneFound: 'magnify-close',
+  scanFailed: 'alert-circle-outline',
+  disconnected: 'bluetooth',
+  connecting: 'bluetooth-transfer',
+  connectionFailed: 'alert-circle-outline',
+  pairingRemoved: 'link-variant-off',
+  reconnecting: 'access-point-off',
+  awaitingSignal: 'bluetooth-connect',
+  noSignal: 'heart-off-outline',
+  receiving: 'check-circle-outline',
+};
+
+function NextStep({status}: Props) {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const connection = useStrapConnection();
+  switch (status) {
+    case 'unsupported':
+      return (
+        <Button
+          label={t('home.startBreathing')}
+          variant="secondary"
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Breathe'}))
+          }
+        />
+      );
+    case 'permissionDenied':
+      return <SystemSettingsButton page="app" />;
+    case 'poweredOff':
+      return <SystemSettingsButton page="bluetooth" />;
+    case 'locationOff':
+      return <SystemSettingsButton page="location" />;
+    case 'connectionFailed':
+    case 'pairingRemoved':
+      return (
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          variant="secondary"
+          onPress={connection.retryConnection}
+        />
+      );
+    case 'scanning':
+    case 'disconnected':
+    case 'connecting':
+    case 'reconnecting':
+    case 'awaitingSignal':
+      return <Spinner />;
+    default:
+      return null;
+  }
+}
+
+export function StrapStatusCard({status}: Props) {
+  const {t} = useLocale();
+  return (
+    <StatusCard
+      icon={STATUS_ICONS[status]}
+      title={t(`sensor.states.${status}.title`)}
+      message={t(`sensor.states.${status}.message`)}>
+      <NextStep status={status} />
+    </StatusCard>
+  );
+}

@@ -1,0 +1,5 @@
+import type {RecordStore} from '../storage/RecordStore';
+import {createRequiredContext} from './createRequiredContext';
+
+export const [RecordStoreProvider, useRecordStore] =
+  createRequiredContext<RecordStore>('RecordStoreProvider');

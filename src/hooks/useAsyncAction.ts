@@ -1,0 +1,40 @@
+import {useRef, useState} from 'react';
+
+type ActionState<Failure> =
+  {status: 'idle' | 'pending'} | ({status: 'failed'} & Failure);
+
+type AsyncAction<Args extends unknown[]> = ActionState<{retry: () => void}> & {
+  run: (...args: Args) => Promise<void>;
+};
+
+/** Tracks the status of performAction. run does nothing while a call is pending. */
+export function useAsyncAction<Args extends unknown[]>(
+  performAction: (...args: Args) => Promise<void>,
+): AsyncAction<Args> {
+  const [state, setState] = useState<ActionState<{args: Args}>>({
+    status: 'idle',
+  });
+  // Two taps can arrive before the first one's state update has rendered.
+  const isPendingRef = useRef(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (isPendingRef.current) {
+      return;
+    }
+    isPendingRef.current = true;
+    setState({status: 'pending'});
+    try {
+      await performAction(...args);
+      setState({status: 'idle'});
+    } catch {
+      setState({status: 'failed', args});
+    } finally {
+      isPendingRef.current = false;
+    }
+  }
+
+  // retry is created per render, so that it saves edits made after the failure.
+  return state.status === 'failed'
+    ? {status: 'failed', run, retry: () => run(...state.args)}
+    : {status: state.status, run};
+}

@@ -1,0 +1,33 @@
+import {useEffect, useState} from 'react';
+import {useServices} from '../contexts/ServicesContext';
+import {useSettingsStore} from '../contexts/SettingsContext';
+import {findDraft, type ReadingDraft} from '../storage/draftRepository';
+import {openRecordStore, type RecordStore} from '../storage/RecordStore';
+
+type LaunchState =
+  | {status: 'loading'}
+  | {status: 'failed'; retry: () => void}
+  | {status: 'ready'; store: RecordStore; draft: ReadingDraft | null};
+
+/** Loads the settings, opens the database and finds an unsaved reading. */
+export function useLaunchState(): LaunchState {
+  const {openDatabase} = useServices();
+  const settingsStore = useSettingsStore();
+  const [state, setState] = useState<LaunchState>({status: 'loading'});
+
+  useEffect(() => {
+    async function loadStoredData() {
+      setState({status: 'loading'});
+      try {
+        await settingsStore.loadSettings();
+        const store = await openRecordStore(await openDatabase());
+        setState({status: 'ready', store, draft: await findDraft(store)});
+      } catch {
+        setState({status: 'failed', retry: loadStoredData});
+      }
+    }
+    loadStoredData();
+  }, [openDatabase, settingsStore]);
+
+  return state;
+}

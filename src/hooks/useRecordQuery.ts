@@ -1,0 +1,49 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useRecordStore} from '../contexts/RecordStoreContext';
+import type {RecordStore} from '../storage/RecordStore';
+
+export type QueryState<Data> =
+  | {status: 'loading'}
+  | {status: 'failed'; retry: () => void}
+  | {status: 'loaded'; data: Data};
+
+/**
+ * Runs runQuery when the screen gains focus, and after each write while it has
+ * focus. runQuery must be memoized. Earlier data remains during a rerun.
+ */
+export function useRecordQuery<Data>(
+  runQuery: (store: RecordStore) => Promise<Data>,
+): QueryState<Data> {
+  const store = useRecordStore();
+  const isFocused = useIsFocused();
+  const [state, setState] = useState<QueryState<Data>>({status: 'loading'});
+
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    let latestRunId = 0;
+    async function refreshState() {
+      const runId = ++latestRunId;
+      let nextState: QueryState<Data>;
+      try {
+        nextState = {status: 'loaded', data: await runQuery(store)};
+      } catch {
+        nextState = {status: 'failed', retry: refreshState};
+      }
+      if (runId === latestRunId) {
+        setState(nextState);
+      }
+    }
+
+    refreshState();
+    const unsubscribe = store.subscribe(refreshState);
+    return () => {
+      latestRunId++;
+      unsubscribe();
+    };
+  }, [store, runQuery, isFocused]);
+
+  return state;
+}

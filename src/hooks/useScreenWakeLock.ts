@@ -1,0 +1,13 @@
+import {useEffect} from 'react';
+import {useServices} from '../contexts/ServicesContext';
+
+/** At most one mounted component may pass true. */
+export function useScreenWakeLock(isActive: boolean): void {
+  const {screenWakeLock} = useServices();
+  useEffect(() => {
+    if (isActive) {
+      screenWakeLock.acquire();
+      return () => screenWakeLock.release();
+    }
+  }, [screenWakeLock, isActive]);
+}

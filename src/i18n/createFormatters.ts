@@ -1,0 +1,66 @@
+import type {TFunction} from 'i18next';
+import type {Tag} from '../domain/records/Annotation';
+
+export const MISSING_VALUE = '–';
+
+type FractionDigits = 0 | 1;
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+/** Constructs each Intl formatter once: construction is slow on Hermes. */
+export function createFormatters(locale: string, t: TFunction) {
+  const numberFormats = [0, 1].map(
+    digits =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      }),
+  );
+  const dateFormat = new Intl.DateTimeFormat(locale, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+  const monthDayFormat = new Intl.DateTimeFormat(locale, {
+    month: 'short',
+    day: 'numeric',
+  });
+  const timeFormat = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+  function formatNumber(value: number, digits: FractionDigits = 0): string {
+    return numberFormats[digits].format(value);
+  }
+
+  function createUnitFormatter(
+    unit: 'ms' | 'bpm' | 'seconds' | 'minutes' | 'pace' | 'percent',
+    defaultDigits: FractionDigits = 0,
+  ) {
+    return (value: number | null, digits = defaultDigits): string =>
+      value === null
+        ? MISSING_VALUE
+        : t(`units.${unit}`, {value: formatNumber(value, digits)});
+  }
+
+  return {
+    formatNumber,
+    formatMs: createUnitFormatter('ms'),
+    formatBpm: createUnitFormatter('bpm'),
+    formatSeconds: createUnitFormatter('seconds'),
+    formatMinutes: createUnitFormatter('minutes'),
+    formatPercent: createUnitFormatter('percent'),
+    formatPace: createUnitFormatter('pace', 1),
+    formatDate: (date: Date) => dateFormat.format(date),
+    formatMonthDay: (date: Date) => monthDayFormat.format(date),
+    formatTime: (date: Date) => timeFormat.format(date),
+    formatDateTime: (date: Date) =>
+      `${dateFormat.format(date)}, ${timeFormat.format(date)}`,
+    formatTag: ({kind, value}: Tag): string =>
+      t('tags.label', {
+        kind: t(`tags.kinds.${kind}`),
+        value: t(`tags.values.${value}`),
+      }),
+  };
+}

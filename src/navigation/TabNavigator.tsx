@@ -1,0 +1,23 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import {BreatheScreen} from '../screens/breathe/BreatheScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {FloatingTabBar} from './FloatingTabBar';
+import type {TabParamList} from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Breathe" component={BreatheScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {SessionPlan} from '../domain/breathing/SessionPlan';
+import type {RecordReference} from '../domain/records/Annotation';
+import type {ReadingDraft} from '../storage/draftRepository';
+
+export type TabParamList = {
+  Home: undefined;
+  Breathe: undefined;
+};
+
+/** The routes that require a paired strap. */
+export type StrapRouteName = 'Measure';
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SessionPlayer: {plan: SessionPlan};
+  SessionSummary: {sessionId: string};
+  /** nextRouteName replaces Sensor once a strap is connected. */
+  Sensor: {nextRouteName: StrapRouteName} | undefined;
+  Measure: undefined;
+  Result: {draft: ReadingDraft};
+  History: undefined;
+  RecordDetail: RecordReference;
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {ListRow} from '../../components/controls/ListRow';
+import {ReadinessShape} from '../../components/readiness/ReadinessShape';
+import {useLocale} from '../../contexts/LocaleContext';
+import {listTags} from '../../domain/records/Annotation';
+import {getSessionKind} from '../../domain/records/Session';
+import {parseWallClockTime} from '../../domain/time/recordTime';
+import {formatDuration} from '../../i18n/formatDuration';
+import {joinDetails} from '../../i18n/joinDetails';
+import type {HistoryEntry} from '../../storage/historyRepository';
+
+function HistoryRowView({
+  entry: {recordType, record, tags},
+}: {
+  entry: HistoryEntry;
+}) {
+  const {t, formatBpm, formatDateTime, formatMs, formatTag} = useLocale();
+  const navigation = useNavigation();
+  const tagLabels = listTags(tags).map(formatTag);
+  const commonProps = {
+    isTinted: true,
+    subtitle: formatDateTime(parseWallClockTime(record.startedAt)),
+    onPress: () =>
+      navigation.navigate('RecordDetail', {recordType, recordId: record.id}),
+  };
+
+  if (recordType === 'session') {
+    return (
+      <ListRow
+        {...commonProps}
+        icon="weather-windy"
+        title={joinDetails(
+          t(`sessionNames.${getSessionKind(record)}`),
+          formatDuration(record.durationSec),
+        )}
+        detail={joinDetails(
+          record.meanSwingBpm !== null &&
+            t('player.swing', {value: formatBpm(record.meanSwingBpm)}),
+          ...tagLabels,
+        )}
+      />
+    );
+  }
+
+  const isPoor = record.qualityGrade === 'poor';
+  const light = isPoor || record.readiness === 'none' ? null : record.readiness;
+  return (
+    <ListRow
+      {...commonProps}
+      icon="heart-pulse"
+      title={t('history.readingTitle', {value: formatMs(record.rmssdMs)})}
+      detailMarker={light && <ReadinessShape light={light} size={12} />}
+      detail={joinDetails(
+        light && t(`readiness.${light}.word`),
+        isPoor && t('result.poorSignalShort'),
+        record.shortened && t('result.shortened'),
+        ...tagLabels,
+      )}
+    />
+  );
+}
+
+export const HistoryRow = memo(HistoryRowView);

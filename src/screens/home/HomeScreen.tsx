@@ -1,0 +1,77 @@
+import {useCallback} from 'react';
+import {AppText} from '../../components/AppText';
+import {BreathEmblem} from '../../components/BreathEmblem';
+import {IconButton} from '../../components/controls/IconButton';
+import {ExplanationButton} from '../../components/feedback/ExplanationButton';
+import {QueryView} from '../../components/feedback/QueryView';
+import {CenteredContent} from '../../components/layout/CenteredContent';
+import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {StatRow} from '../../components/StatCard';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useStrapConnection} from '../../contexts/StrapContext';
+import {getTimeOfDay} from '../../domain/time/timeOfDay';
+import {useLocalDate} from '../../hooks/useLocalDate';
+import {useObservableStatus} from '../../hooks/useObservableState';
+import {useRecordQuery} from '../../hooks/useRecordQuery';
+import type {TabScreenProps} from '../../navigation/routes';
+import {loadHomeSummary} from '../../tasks/records/loadHomeSummary';
+import {HomeActions} from './HomeActions';
+import {LastReadingCard} from './LastReadingCard';
+import {ReadinessRing} from './ReadinessRing';
+
+export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
+  const {t} = useLocale();
+  const today = useLocalDate();
+  const isConnected = useObservableStatus(useStrapConnection()) === 'connected';
+  const query = useRecordQuery(
+    useCallback(store => loadHomeSummary(store, today), [today]),
+  );
+
+  return (
+    <ScreenLayout
+      title={t(`home.greetings.${getTimeOfDay(new Date().getHours())}`)}
+      headerRight={
+        <>
+          <IconButton
+            icon="history"
+            label={t('history.title')}
+            onPress={() => navigation.navigate('History')}
+          />
+          <IconButton
+            icon={isConnected ? 'bluetooth-connect' : 'bluetooth'}
+            label={t('sensor.title')}
+            onPress={() => navigation.navigate('Sensor')}
+          />
+        </>
+      }
+      footer={
+        query.status === 'loaded' && (
+          <HomeActions hasRecords={query.data.hasRecords} />
+        )
+      }>
+      <QueryView query={query}>
+        {summary =>
+          summary.hasRecords ? (
+            <>
+              <ReadinessRing summary={summary} />
+              <StatRow>
+                <LastReadingCard
+                  reading={summary.latestReading}
+                  today={today}
+                />
+              </StatRow>
+              <ExplanationButton terms={['rmssd', 'baseline']} />
+            </>
+          ) : (
+            <CenteredContent>
+              <BreathEmblem />
+              <AppText variant="heading" isCentered>
+                {t('home.empty')}
+              </AppText>
+            </CenteredContent>
+          )
+        }
+      </QueryView>
+    </ScreenLayout>
+  );
+}

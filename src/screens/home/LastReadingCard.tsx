@@ -1,0 +1,37 @@
+import {StatCard} from '../../components/StatCard';
+import {useLocale} from '../../contexts/LocaleContext';
+import type {ReadingSummary} from '../../domain/records/Reading';
+import type {LocalDate} from '../../domain/time/localDate';
+import {parseWallClockTime} from '../../domain/time/recordTime';
+import {MISSING_VALUE} from '../../i18n/createFormatters';
+import {joinDetails} from '../../i18n/joinDetails';
+
+type Props = {reading: ReadingSummary | null; today: LocalDate};
+
+export function LastReadingCard({reading, today}: Props) {
+  const {t, formatDate, formatMs, formatTime} = useLocale();
+  if (!reading) {
+    return (
+      <StatCard
+        icon="heart-pulse"
+        value={MISSING_VALUE}
+        label={t('home.noReadingYet')}
+      />
+    );
+  }
+  const startedAt = parseWallClockTime(reading.startedAt);
+  const time =
+    reading.localDate === today
+      ? t('home.todayAt', {time: formatTime(startedAt)})
+      : formatDate(startedAt);
+  return (
+    <StatCard
+      icon="heart-pulse"
+      value={formatMs(reading.rmssdMs)}
+      label={joinDetails(
+        t('home.lastReading', {time}),
+        reading.qualityGrade === 'poor' && t('result.poorSignalShort'),
+      )}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import {useMemo} from 'react';
+import {AppText} from '../../components/AppText';
+import {BeatChart} from '../../components/charts/BeatChart';
+import {ProgressRing, RingText} from '../../components/charts/ProgressRing';
+import {ExplanationButton} from '../../components/feedback/ExplanationButton';
+import {StatusCard} from '../../components/feedback/StatusCard';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/layout/Row';
+import {StatCard, StatRow} from '../../components/StatCard';
+import {useLocale} from '../../contexts/LocaleContext';
+import {classifyLiveBeats} from '../../domain/hrv/classifyLiveBeats';
+import {useHeartRate} from '../../hooks/useHeartRate';
+import {MISSING_VALUE} from '../../i18n/createFormatters';
+import {formatDuration} from '../../i18n/formatDuration';
+import type {
+  ActiveReadingState,
+  ReadingOptions,
+} from '../../tasks/reading/ReadingRecorder';
+
+type Props = {state: ActiveReadingState; options: ReadingOptions};
+
+export function MeasureProgress({state, options}: Props) {
+  const {t, formatNumber, formatSeconds} = useLocale();
+  const heartRateBpm = useHeartRate();
+  const {stage, recordingRemainingSec, rrRaw, gapIndexes} = state;
+  const {rrClean, artefactIndexes, artefactCount, qualityGrade} = useMemo(
+    () => classifyLiveBeats(rrRaw),
+    [rrRaw],
+  );
+  const time = formatSeconds(state.stageRemainingSec);
+
+  return (
+    <>
+      <ProgressRing fraction={1 - recordingRemainingSec / options.lengthSec}>
+        <RingText color="textSecondary">
+          {stage === 'settling'
+            ? t('measure.settling', {time})
+            : t('units.timeLeft', {
+                time: formatDuration(recordingRemainingSec),
+              })}
+        </RingText>
+        <RingText variant="display">
+          {heartRateBpm === null ? MISSING_VALUE : formatNumber(heartRateBpm)}
+        </RingText>
+        <Row>
+          <Icon name="heart" size={16} color="error" />
+          <RingText color="textSecondary">{t('units.bpmSymbol')}</RingText>
+        </Row>
+      </ProgressRing>
+      {stage === 'reconnecting' ? (
+        <StatusCard
+          icon="access-point-off"
+          title={t('measure.reconnectingTitle')}
+          message={t('measure.reconnectingMessage', {time})}
+        />
+      ) : (
+        <AppText isCentered>
+          {t(`measure.instructions.${options.position}`)}
+        </AppText>
+      )}
+      <BeatChart
+        metric="rr"
+        isLive
+        rrClean={rrClean}
+        artefactIndexes={artefactIndexes}
+        gapIndexes={gapIndexes}
+      />
+      <StatRow>
+        <StatCard
+          label={t('measure.beats')}
+          value={formatNumber(rrRaw.length)}
+        />
+        <StatCard
+          label={t('explanations.artefacts.title')}
+          value={formatNumber(artefactCount)}
+        />
+        <StatCard
+          label={t('explanations.quality.title')}
+          value={
+            qualityGrade ? t(`qualityGrades.${qualityGrade}`) : MISSING_VALUE
+          }
+        />
+      </StatRow>
+      <ExplanationButton terms={['artefacts', 'quality']} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useRecordStore} from '../../contexts/RecordStoreContext';
+import type {Annotation} from '../../domain/records/Annotation';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useAutosavedState} from '../../hooks/useAutosavedState';
+import {
+  createDeleteDraftCommand,
+  createSaveDraftCommand,
+  type ReadingDraft,
+} from '../../storage/draftRepository';
+import {saveReading} from '../../tasks/records/saveReading';
+
+/**
+ * Persists the draft on mount and on each edit, and blocks navigation away
+ * from the screen until the draft is saved or discarded.
+ */
+export function useReadingDraft(initialDraft: ReadingDraft) {
+  const store = useRecordStore();
+  const navigation = useNavigation();
+  const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
+  const [allowedExit, setAllowedExit] = useState<NavigationAction | null>(null);
+  const {
+    value: draft,
+    updateValue,
+    hasSaveFailed,
+    saveCurrentValue,
+  } = useAutosavedState(initialDraft, value =>
+    store.writeBatch(() => [createSaveDraftCommand(value)]),
+  );
+
+  const resolveAction = useAsyncAction(
+    async (decision: 'save' | 'discard', exit: NavigationAction) => {
+      setBlockedExit(null);
+      if (decision === 'save') {
+        await saveReading(store, draft);
+      } else {
+        await store.writeBatch(() => [createDeleteDraftCommand()]);
+      }
+      setAllowedExit(exit);
+    },
+  );
+  const isResolving =
+    resolveAction.status === 'pending' || allowedExit !== null;
+
+  const persistInitialDraft = useEffectEvent(saveCurrentValue);
+  useEffect(() => persistInitialDraft(), []);
+
+  usePreventRemove(allowedExit === null, ({data}) =>
+    setBlockedExit(data.action),
+  );
+  useEffect(() => {
+    if (allowedExit) {
+      navigation.dispatch(allowedExit);
+    }
+  }, [navigation, allowedExit]);
+
+  function updateAnnotation({tags, note}: Annotation) {
+    // An edit queued behind Save or Discard would store the draft again.
+    if (!isResolving) {
+      updateValue({reading: {...draft.reading, note}, tags});
+    }
+  }
+
+  const retryAutosave = hasSaveFailed ? saveCurrentValue : null;
+  return {
+    annotation: {tags: draft.tags, note: draft.reading.note},
+    updateAnnotation,
+    /** The navigation action that awaits the choice between Save and Discard. */
+    blockedExit,
+    cancelExit: () => setBlockedExit(null),
+    resolveDraft: resolveAction.run,
+    isResolving,
+    /** Non-null after a failed write. */
+    retryWrite:
+      resolveAction.status === 'failed' ? resolveAction.retry : retryAutosave,
+  };
+}

@@ -1,0 +1,56 @@
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/controls/Button';
+import {ListRow} from '../../components/controls/ListRow';
+import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useStrapConnection} from '../../contexts/StrapContext';
+import {useStrapScan} from '../../hooks/useStrapScan';
+import {joinDetails} from '../../i18n/joinDetails';
+
+const SIGNAL_ICONS = {
+  strong: 'signal-cellular-3',
+  medium: 'signal-cellular-2',
+  weak: 'signal-cellular-1',
+} as const;
+
+function getBatteryKey(isBatteryOk: boolean | null) {
+  if (isBatteryOk === null) {
+    return 'afterPairing';
+  }
+  return isBatteryOk ? 'ok' : 'low';
+}
+
+export function StrapSearch() {
+  const {t} = useLocale();
+  const connection = useStrapConnection();
+  const {status, straps, restartScan} = useStrapScan();
+  return (
+    <>
+      <StrapStatusCard status={status} />
+      {status !== 'scanning' && (
+        <Button
+          label={t('sensor.searchAgain')}
+          icon="magnify"
+          onPress={restartScan}
+        />
+      )}
+      {straps.length > 0 && (
+        <AppText role="heading" variant="bodyBold">
+          {t('sensor.nearby')}
+        </AppText>
+      )}
+      {straps.map(({id, name, signalLevel, isBatteryOk}) => (
+        <ListRow
+          key={id}
+          icon={SIGNAL_ICONS[signalLevel]}
+          title={name ?? t('sensor.unnamedStrap')}
+          subtitle={joinDetails(
+            t(`sensor.signal.${signalLevel}`),
+            t(`sensor.battery.${getBatteryKey(isBatteryOk)}`),
+          )}
+          onPress={() => connection.pairStrap({id, name})}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {useWindowDimensions} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {CenteredContent} from '../../components/layout/CenteredContent';
+import {useLocale} from '../../contexts/LocaleContext';
+import {getPhaseCue} from '../../domain/breathing/Cue';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useObservableState} from '../../hooks/useObservableState';
+import {formatDuration} from '../../i18n/formatDuration';
+import type {BreathingSessionController} from '../../tasks/breathing/BreathingSessionController';
+import {clamp} from '../../utils/clamp';
+import {toCountdownSec} from '../../utils/countdown';
+import {BreathingCircle} from './BreathingCircle';
+
+const MIN_CIRCLE_SIZE = 210;
+const MAX_CIRCLE_SIZE = 300;
+// The approximate height of the header, strap panel and controls.
+const RESERVED_HEIGHT = 460;
+
+type Props = {controller: BreathingSessionController; isCompact: boolean};
+
+/** The breathing circle, the phase countdown and the remaining time. */
+export function Pacer({controller, isCompact}: Props) {
+  const {t, formatNumber} = useLocale();
+  const {height} = useWindowDimensions();
+  const clock = useObservableState(controller);
+  const {status, position, elapsedMs} = clock;
+
+  const size = isCompact
+    ? MIN_CIRCLE_SIZE
+    : clamp(height - RESERVED_HEIGHT, MIN_CIRCLE_SIZE, MAX_CIRCLE_SIZE);
+  const isFullSize = size === MAX_CIRCLE_SIZE;
+  const phaseLabel = position
+    ? t(`phases.${getPhaseCue(position.phase)}`)
+    : t('player.getReady');
+  const label = status === 'paused' ? t('player.paused') : phaseLabel;
+  const phaseRemainingMs = position
+    ? position.phaseDurationMs - position.phaseElapsedMs
+    : -elapsedMs;
+  const remainingSec = toCountdownSec(
+    controller.durationMs - Math.max(elapsedMs, 0),
+  );
+  useAnnouncement(label);
+
+  // The text must fit the exhaled disc, so it ignores the system font scale.
+  return (
+    <CenteredContent>
+      <BreathingCircle clock={clock} size={size}>
+        <AppText
+          variant={isFullSize ? 'heading' : 'bodyBold'}
+          color="onPrimary"
+          allowFontScaling={false}>
+          {label}
+        </AppText>
+        <AppText
+          variant={isFullSize ? 'display' : 'headline'}
+          color="onPrimary"
+          allowFontScaling={false}>
+          {formatNumber(toCountdownSec(phaseRemainingMs))}
+        </AppText>
+      </BreathingCircle>
+      <AppText variant="heading" isCentered>
+        {t('units.timeLeft', {time: formatDuration(remainingSec)})}
+      </AppText>
+    </CenteredContent>
+  );
+}
