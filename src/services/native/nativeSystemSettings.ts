@@ -1,0 +1,30 @@
+import {Appearance, Linking, Platform} from 'react-native';
+import {getLocales} from 'react-native-localize';
+import {openSettings} from 'react-native-permissions';
+import type {SystemSettings, SystemSettingsPage} from '../SystemSettings';
+
+// iOS has no public link to these pages.
+const ANDROID_INTENT_ACTIONS: Partial<Record<SystemSettingsPage, string>> = {
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
+
+export const nativeSystemSettings: SystemSettings = {
+  getLocales() {
+    return getLocales().map(({languageTag}) => languageTag);
+  },
+
+  setColorScheme(theme) {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  },
+
+  openSettings(page) {
+    const intentAction = ANDROID_INTENT_ACTIONS[page];
+    if (Platform.OS === 'android' && intentAction) {
+      return Linking.sendIntent(intentAction);
+    }
+    return openSettings(
+      page === 'notifications' ? 'notifications' : 'application',
+    );
+  },
+};
