@@ -1,0 +1,9 @@
+/** Returns a seeded Park-Miller generator of values in (0, 1). */
+export function createRandom(seed: number): () => number {
+  const modulus = 2_147_483_647;
+  let state = seed;
+  return () => {
+    state = (state * 48_271) % modulus;
+    return state / modulus;
+  };
+}

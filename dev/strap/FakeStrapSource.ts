@@ -1,0 +1,162 @@
+import type {
+  AdapterState,
+  ConnectionListener,
+  ScanListener,
+  StrapAdvertisement,
+  StrapSource,
+} from '../../src/services/StrapSource';
+import {Emitter, type Unsubscribe} from '../../src/utils/Emitter';
+import {ObservableState} from '../../src/utils/ObservableState';
+import type {StrapScenario} from './strapScenarios';
+
+const ADVERTISING_INTERVAL_MS = 500;
+const BATTERY_PERCENT = 80;
+
+export const FAKE_STRAP = {
+  id: 'A0:9E:1A:7A:3F:2C',
+  name: 'Polar H10 7A3F2C1D',
+  rssiDbm: -52,
+  isBatteryOk: true,
+} satisfies StrapAdvertisement;
+
+type RadioState = {
+  adapterState: AdapterState;
+  isPermissionGranted: boolean;
+  isInRange: boolean;
+};
+
+/** Simulates the phone's radio and one Polar H10 that sends byte packets. */
+export class FakeStrapSource
+  extends ObservableState<RadioState>
+  implements StrapSource
+{
+  private readonly adapterStateEmitter = new Emitter<AdapterState>();
+  private connectionListener: ConnectionListener | null = null;
+  private packetTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private scenario: StrapScenario) {
+    super({
+      adapterState: 'poweredOn',
+      isPermissionGranted: true,
+      isInRange: !scenario.isAbsent,
+    });
+  }
+
+  async requestPermission(): Promise<boolean> {
+    return this.getState().isPermissionGranted;
+  }
+
+  async checkPermission(): Promise<boolean> {
+    return this.getState().isPermissionGranted;
+  }
+
+  watchAdapterState(listener: (state: AdapterState) => void): Unsubscribe {
+    const timer = setTimeout(() => listener(this.getState().adapterState), 0);
+    const unsubscribe = this.adapterStateEmitter.subscribe(listener);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
+  startScan(listener: ScanListener): Unsubscribe {
+    return this.watchAdvertisements(() => listener.onAdvertisement(FAKE_STRAP));
+  }
+
+  connectStrap(
+    _strapId: string,
+    timeoutMs: number,
+    listener: ConnectionListener,
+  ): Unsubscribe {
+    const stopWatching = this.watchAdvertisements(() => {
+      endAttempt();
+      this.connectionListener = listener;
+      this.startPacketStream();
+      listener.onConnect();
+      listener.onBatteryLevel(BATTERY_PERCENT);
+    });
+    const timeoutTimer = setTimeout(() => {
+      endAttempt();
+      listener.onDisconnect('connectionFailed');
+    }, timeoutMs);
+    function endAttempt() {
+      stopWatching();
+      clearTimeout(timeoutTimer);
+    }
+
+    return () => {
+      endAttempt();
+      if (this.connectionListener === listener) {
+        this.closeLink();
+      }
+    };
+  }
+
+  isConnected(): boolean {
+    return this.connectionListener !== null;
+  }
+
+  /** On an open link, the scenario's stream starts at once. */
+  setScenario(scenario: StrapScenario): void {
+    this.scenario = scenario;
+    this.updateRadio({isInRange: !scenario.isAbsent});
+    if (this.isConnected()) {
+      this.startPacketStream();
+    }
+  }
+
+  updateRadio(changes: Partial<RadioState>): void {
+    this.setState({...this.getState(), ...changes});
+    const listener = this.connectionListener;
+    if (listener && !this.isReachable()) {
+      this.closeLink();
+      listener.onDisconnect('linkLost');
+    }
+    if (changes.adapterState) {
+      this.adapterStateEmitter.emit(changes.adapterState);
+    }
+  }
+
+  private isReachable(): boolean {
+    const {adapterState, isInRange} = this.getState();
+    return adapterState === 'poweredOn' && isInRange;
+  }
+
+  private watchAdvertisements(onAdvertisement: () => void): Unsubscribe {
+    const timer = setInterval(() => {
+      if (this.isReachable()) {
+        onAdvertisement();
+      }
+    }, ADVERTISING_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }
+
+  private startPacketStream(): void {
+    const {createPacketStream, disconnectAtSec = Infinity} = this.scenario;
+    const stream = createPacketStream();
+    const startMs = performance.now();
+    const scheduleNextPacket = () => {
+      const {done, value: packet} = stream.next();
+      if (done) {
+        return;
+      }
+      this.packetTimer = setTimeout(
+        () => {
+          scheduleNextPacket();
+          this.connectionListener?.onPacket(packet.bytes);
+          if (packet.offsetMs >= disconnectAtSec * 1000) {
+            this.updateRadio({isInRange: false});
+          }
+        },
+        startMs + packet.offsetMs - performance.now(),
+      );
+    };
+    clearTimeout(this.packetTimer);
+    scheduleNextPacket();
+  }
+
+  private closeLink(): void {
+    clearTimeout(this.packetTimer);
+    this.connectionListener = null;
+  }
+}
