@@ -1,0 +1,18 @@
+import initSqlJs from 'sql.js';
+import {createSqlJsDatabase} from '../../dev/services/createSqlJsDatabase';
+import {openRecordStore} from '../../src/storage/RecordStore';
+
+export async function createInMemoryDatabase() {
+  const {Database} = await initSqlJs();
+  return createSqlJsDatabase(new Database());
+}
+
+export async function createInMemoryStore() {
+  return openRecordStore(await createInMemoryDatabase());
+}
+
+export function failNextWrite(database) {
+  jest
+    .spyOn(database, 'executeBatch')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+}

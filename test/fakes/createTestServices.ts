@@ -1,0 +1,67 @@
+import {FakeStrapSource} from '../../dev/strap/FakeStrapSource';
+import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
+import {createInMemoryDatabase} from './createInMemoryDatabase';
+
+const TONE_DURATION_MS = 1000;
+
+export function createKeyValueStore() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: jest.fn(async (key, value) => {
+      items.set(key, value);
+    }),
+  };
+}
+
+function createTonePlayerSpy() {
+  const loadedTones = new Set();
+  const playbacks = [];
+  const loadTone = jest.fn(async cue => {
+    const tone = {
+      play(volume) {
+        playbacks.push({cue, volume});
+        return new Promise(resolve => setTimeout(resolve, TONE_DURATION_MS));
+      },
+      release: () => loadedTones.delete(tone),
+    };
+    loadedTones.add(tone);
+    return tone;
+  });
+  return {
+    loadTone,
+    loadedTones,
+    playbacks,
+    getPlayedCues: () => playbacks.map(({cue}) => cue),
+  };
+}
+
+function createWakeLockSpy() {
+  return {
+    isHeld: false,
+    acquire() {
+      this.isHeld = true;
+    },
+    release() {
+      this.isHeld = false;
+    },
+  };
+}
+
+export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
+  const database = await createInMemoryDatabase();
+  return {
+    openDatabase: jest.fn(async () => database),
+    keyValueStore: createKeyValueStore(),
+    systemSettings: {
+      getLocales: jest.fn(() => ['en-US']),
+      setColorScheme: jest.fn(),
+      openSettings: jest.fn(async () => {}),
+    },
+    strapSource: new FakeStrapSource(scenario),
+    tonePlayer: createTonePlayerSpy(),
+    hapticFeedback: {playVibration: jest.fn()},
+    screenWakeLock: createWakeLockSpy(),
+  };
+}

@@ -1,0 +1,82 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {advanceSeconds} from '../support/clock';
+import {relaunchApp, renderApp} from '../support/renderApp';
+import {openTab, pressButton, pressControl} from '../support/userActions';
+
+async function openBreathe(settings) {
+  const app = await renderApp({settings});
+  await openTab('Breathe');
+  return app;
+}
+
+it('lists the four protocols with their phase seconds', async () => {
+  await openBreathe();
+
+  expect(
+    screen.getAllByRole('radio').map(card => card.props.accessibilityLabel),
+  ).toEqual([
+    'Coherence 6, Steady and calm, Inhale 5 s, Hold 0 s, Exhale 5 s, Hold 0 s',
+    'Box, Focus, Inhale 4 s, Hold 4 s, Exhale 4 s, Hold 4 s',
+    'Relax, Before sleep, Inhale 4 s, Hold 7 s, Exhale 8 s, Hold 0 s',
+    'Extended exhale, Unwind, Inhale 4 s, Hold 0 s, Exhale 6 s, Hold 0 s',
+  ]);
+});
+
+it('persists the choices across a relaunch', async () => {
+  const {services} = await openBreathe();
+  await pressControl('radio', /^Relax/);
+  await pressButton('One minute longer');
+  await pressControl('switch', 'Tones');
+  await pressControl('switch', 'Vibration');
+
+  await relaunchApp(services);
+  await openTab('Breathe');
+
+  expect(screen.getByRole('radio', {name: /^Relax/})).toBeChecked();
+  expect(screen.getByText('6 min')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', {name: 'Tones'})).not.toBeChecked();
+  expect(screen.getByRole('switch', {name: 'Vibration'})).toBeChecked();
+});
+
+it.each([
+  [1, 'One minute shorter'],
+  [30, 'One minute longer'],
+])('at %i min disables "%s"', async (sessionDurationMin, name) => {
+  await openBreathe({sessionDurationMin});
+
+  expect(screen.getByRole('button', {name})).toBeDisabled();
+});
+
+it('writes the duration once per slider drag', async () => {
+  const {services} = await openBreathe();
+  services.keyValueStore.setItem.mockClear();
+  const slider = screen.getByLabelText('Duration');
+
+  fireEvent(slider, 'slidingStart', 5);
+  fireEvent(slider, 'valueChange', 9);
+  fireEvent(slider, 'slidingComplete', 12);
+  await advanceSeconds(0);
+
+  expect(services.keyValueStore.setItem.mock.calls).toEqual([
+    ['settings', '{"noticeAcked":true,"sessionDurationMin":12}'],
+  ]);
+});
+
+it('applies a slider adjustment from a screen reader', async () => {
+  await openBreathe();
+  fireEvent(screen.getByLabelText('Duration'), 'valueChange', 7);
+  await pressButton('Start');
+
+  expect(screen.getByText('7:00 left')).toBeOnTheScreen();
+});
+
+it('offers Retry after a failed settings write', async () => {
+  const {services} = await openBreathe();
+  services.keyValueStore.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressControl('radio', /^Box/);
+  await pressButton('Retry');
+
+  expect(services.keyValueStore.items.get('settings')).toContain(
+    '"protocolId":"box"',
+  );
+});

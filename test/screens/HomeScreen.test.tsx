@@ -1,0 +1,68 @@
+import {screen} from '@testing-library/react-native';
+import {advanceSeconds, suspendAppUntil} from '../support/clock';
+import {createDailyReadings} from '../support/records';
+import {renderApp} from '../support/renderApp';
+import {completeReading, pressButton} from '../support/userActions';
+
+const BASELINE = createDailyReadings([48, 50, 52, 50, 50]);
+const READY_TODAY = {time: '2027-01-04T06:15', rmssdMs: 55};
+
+it('offers to pair a strap on a fresh install', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('button', {name: 'Pair a strap'})).toBeOnTheScreen();
+});
+
+it('shows a reading as soon as it is saved', async () => {
+  await renderApp({isPaired: true});
+  await completeReading();
+  await pressButton('Save');
+
+  expect(screen.getByText('RMSSD · today 7:00 AM')).toBeOnTheScreen();
+});
+
+it('shows baseline progress before the first light', async () => {
+  await renderApp({readings: [...createDailyReadings([50, 50]), READY_TODAY]});
+
+  expect(screen.getByText('Building baseline (2/5)')).toBeOnTheScreen();
+});
+
+it("shows the light of today's latest reading", async () => {
+  await renderApp({
+    readings: [
+      ...BASELINE,
+      READY_TODAY,
+      {time: '2027-01-04T06:45', rmssdMs: 20},
+    ],
+  });
+
+  expect(screen.getByText('Rest')).toBeOnTheScreen();
+});
+
+it('ignores a poor reading for the light', async () => {
+  await renderApp({
+    readings: [
+      ...BASELINE,
+      READY_TODAY,
+      {time: '2027-01-04T06:45', rmssdMs: 20, qualityGrade: 'poor'},
+    ],
+  });
+
+  expect(screen.getByText('Ready')).toBeOnTheScreen();
+});
+
+it('clears the light at midnight', async () => {
+  jest.setSystemTime(new Date('2027-01-04T23:59:58'));
+  await renderApp({readings: [...BASELINE, READY_TODAY]});
+  expect(screen.getByText('Ready')).toBeOnTheScreen();
+
+  await advanceSeconds(3);
+  expect(screen.getByText('No reading today')).toBeOnTheScreen();
+});
+
+it('clears the light on foreground the next day', async () => {
+  await renderApp({readings: [...BASELINE, READY_TODAY]});
+  await suspendAppUntil('2027-01-05T06:00');
+
+  expect(screen.getByText('No reading today')).toBeOnTheScreen();
+});

@@ -1,0 +1,150 @@
+import {act, screen} from '@testing-library/react-native';
+import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
+import {advanceSeconds, setAppState} from '../support/clock';
+import {createRepeatingScenario} from '../support/createRepeatingScenario';
+import {listStoredReadings} from '../support/records';
+import {renderApp} from '../support/renderApp';
+import {
+  completeReading,
+  emitLayout,
+  pressButton,
+  pressControl,
+  startRecording,
+} from '../support/userActions';
+
+it('takes a 2-minute reading in two taps from Home', async () => {
+  await renderApp({isPaired: true});
+  await pressButton('Measure HRV');
+  await pressButton('Start');
+  await advanceSeconds(132);
+
+  expect(screen.getByText('2:00 · 120 beats · 0 artefacts')).toBeOnTheScreen();
+});
+
+it('reuses the last chosen position', async () => {
+  const {store} = await renderApp({isPaired: true});
+  await pressButton('Measure HRV');
+  await pressControl('radio', 'Standing');
+  await pressButton('Back');
+  await completeReading();
+  await pressButton('Save');
+
+  expect(await listStoredReadings(store)).toMatchObject([
+    {position: 'standing'},
+  ]);
+});
+
+describe('after an artefact', () => {
+  beforeEach(async () => {
+    await renderApp({isPaired: true, scenario: STRAP_SCENARIOS.artefact});
+    await startRecording();
+    await advanceSeconds(35);
+  });
+
+  it('shows the running artefact count', () => {
+    expect(screen.getByLabelText('Artefacts, 1')).toBeOnTheScreen();
+  });
+
+  it('marks the corrected beat in the tachogram', async () => {
+    await emitLayout(screen.getByRole('img', {name: /^Beat to beat/}));
+
+    expect(screen.getByTestId('corrected-beats')).toBeOnTheScreen();
+  });
+});
+
+it('plays one tone, at the end', async () => {
+  const {services} = await renderApp({isPaired: true});
+  await completeReading();
+
+  expect(services.tonePlayer.getPlayedCues()).toEqual(['completion']);
+});
+
+it('holds the wake lock only while measuring', async () => {
+  const {services} = await renderApp({isPaired: true});
+  await startRecording();
+  expect(services.screenWakeLock.isHeld).toBe(true);
+
+  await advanceSeconds(60);
+  expect(services.screenWakeLock.isHeld).toBe(false);
+});
+
+describe('a disconnect at 20 s', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderApp({isPaired: true});
+    await startRecording();
+    await advanceSeconds(20);
+    act(() => app.strap.updateRadio({isInRange: false}));
+    await advanceSeconds(5);
+  });
+
+  it('pauses the countdown', () => {
+    expect(screen.getByText('0:40 left')).toBeOnTheScreen();
+  });
+
+  it('completes with one gap when the strap reconnects', async () => {
+    app.strap.updateRadio({isInRange: true});
+    await advanceSeconds(43);
+    await pressButton('Save');
+
+    expect(await listStoredReadings(app.store)).toMatchObject([
+      {durationSec: 60, shortened: false, gapIndexes: [21]},
+    ]);
+  });
+
+  it('discards the reading when the retry fails', async () => {
+    await advanceSeconds(5);
+
+    expect(screen.getByText('Reading discarded')).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['only 00 00', 0],
+  ['a heart rate without RR', 70],
+])('shows the electrode hint for %s', async (_, heartRateBpm) => {
+  await renderApp({
+    isPaired: true,
+    scenario: createRepeatingScenario([null], heartRateBpm),
+  });
+  await startRecording();
+  await advanceSeconds(20);
+
+  expect(
+    screen.getByText(
+      'Wet the electrodes, wear the strap snugly and try again.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['background', 'Reading stopped'],
+  ['inactive', 'Measuring'],
+])('after AppState %s shows "%s"', async (status, expectedText) => {
+  await renderApp({isPaired: true});
+  await startRecording();
+  await setAppState(status);
+  await setAppState('active');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('records a new reading on Retry', async () => {
+  await renderApp({isPaired: true});
+  await startRecording();
+  await setAppState('background');
+  await setAppState('active');
+  await pressButton('Retry');
+  await advanceSeconds(72);
+
+  expect(screen.getByText('1:00 · 60 beats · 0 artefacts')).toBeOnTheScreen();
+});
+
+it('returns to Home after a confirmed Cancel', async () => {
+  await renderApp({isPaired: true});
+  await startRecording();
+  await pressButton('Cancel');
+  await pressButton('Cancel reading');
+
+  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+});

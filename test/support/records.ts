@@ -1,0 +1,82 @@
+import {v4 as createUuid} from 'uuid';
+import {
+  createPacedPlan,
+  createProtocolPlan,
+} from '../../src/domain/breathing/SessionPlan';
+import {createReading} from '../../src/domain/records/createReading';
+import {createSession} from '../../src/domain/records/createSession';
+import {findReading, selectReadings} from '../../src/storage/readingRepository';
+import {selectSessions} from '../../src/storage/sessionRepository';
+import {saveReading} from '../../src/tasks/records/saveReading';
+import {DAY_MS} from './clock';
+
+/** Builds a good reading whose intervals alternate by rmssdMs. */
+export function buildReading({
+  rmssdMs = 50,
+  daysAgo = 0,
+  time = Date.now() - daysAgo * DAY_MS,
+  ...overrides
+} = {}) {
+  const reading = createReading({
+    id: createUuid(),
+    startedAtEpochMs: new Date(time).getTime(),
+    position: 'lying',
+    sensorId: 'strap',
+    rrRaw: Array.from(
+      {length: 60},
+      (_, index) => 1000 + (index % 2) * Math.round(rmssdMs),
+    ),
+    gapIndexes: [],
+    shortened: false,
+    recordedMs: 60_000,
+  });
+  return {...reading, rmssdMs, ...overrides};
+}
+
+export function buildSession({
+  mode = 'free',
+  durationSec = 60,
+  time = Date.now(),
+  ...overrides
+} = {}) {
+  const plan =
+    mode === 'free'
+      ? createProtocolPlan('box', 30)
+      : createPacedPlan(mode, 6, 30);
+  const session = createSession(plan, {
+    id: createUuid(),
+    startedAtEpochMs: new Date(time).getTime(),
+    elapsedMs: durationSec * 1000,
+    meanSwingBpm: null,
+    sensorUsed: false,
+  });
+  return {...session, ...overrides};
+}
+
+/** Saves one reading per entry of readingOptions and returns them. */
+export async function seedReadings(store, readingOptions) {
+  const readings = [];
+  for (const {tags = {}, ...options} of readingOptions) {
+    const reading = buildReading(options);
+    await saveReading(store, {reading, tags});
+    readings.push(reading);
+  }
+  return readings;
+}
+
+/** Returns reading options for consecutive days that end yesterday. */
+export function createDailyReadings(rmssdValuesMs) {
+  return rmssdValuesMs.map((rmssdMs, index) => ({
+    rmssdMs,
+    daysAgo: rmssdValuesMs.length - index,
+  }));
+}
+
+export async function listStoredReadings(store) {
+  const summaries = await selectReadings(store, 'ORDER BY startedAtEpochMs');
+  return Promise.all(summaries.map(({id}) => findReading(store, id)));
+}
+
+export function listStoredSessions(store) {
+  return selectSessions(store, 'ORDER BY startedAtEpochMs');
+}

@@ -1,0 +1,24 @@
+import 'react-native-gesture-handler/jestSetup';
+import fc from 'fast-check';
+import {AppState} from 'react-native';
+import {setUpTests} from 'react-native-reanimated';
+import {appStateEmitter, TEST_START_TIME} from './clock';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+fc.configureGlobal({seed: 20_270_107, numRuns: 300});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({
+    now: TEST_START_TIME,
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+  AppState.addEventListener.mockImplementation((_eventName, listener) => ({
+    remove: appStateEmitter.subscribe(listener),
+  }));
+});

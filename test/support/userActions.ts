@@ -1,0 +1,55 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {advanceSeconds} from './clock';
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceSeconds(0);
+}
+
+export const pressButton = name => pressControl('button', name);
+
+export const openTab = name => pressControl('tab', name);
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceSeconds(0);
+}
+
+/** The test renderer performs no layout, so charts need this event. */
+export async function emitLayout(element) {
+  fireEvent(element, 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width: 320, height: 180}},
+  });
+  await advanceSeconds(0);
+}
+
+/** Starts the selected protocol and advances to its first inhale. */
+export async function startBreathing() {
+  await openTab('Breathe');
+  await pressButton('Start');
+  await advanceSeconds(3);
+}
+
+// The fake strap connects in 0.5 s and sends its first packet 1 s later.
+export const FIRST_PACKET_DELAY_SEC = 1.5;
+
+/** Connects the paired strap from Home and returns to Home. */
+export async function connectStrap() {
+  await pressButton('Strap');
+  await advanceSeconds(FIRST_PACKET_DELAY_SEC);
+  await pressButton('Back');
+}
+
+/** Starts a reading with the paired strap and advances to the end of settling. */
+export async function startRecording(length = '1 min') {
+  await pressButton('Measure HRV');
+  await pressControl('radio', length);
+  await pressButton('Start');
+  await advanceSeconds(FIRST_PACKET_DELAY_SEC + 10);
+}
+
+/** Records one minute and ends on Result. */
+export async function completeReading() {
+  await startRecording();
+  await advanceSeconds(60);
+}
