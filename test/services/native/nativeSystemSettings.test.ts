@@ -1,0 +1,47 @@
+import {Appearance, Linking} from 'react-native';
+import {openSettings} from 'react-native-permissions';
+import {nativeSystemSettings} from '../../../src/services/native/nativeSystemSettings';
+import {setPlatform} from './setPlatform';
+
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{languageTag: 'de-CH'}, {languageTag: 'en-GB'}],
+}));
+jest.mock('react-native-permissions', () => ({openSettings: jest.fn()}));
+
+it('returns the language tags in order of preference', () => {
+  expect(nativeSystemSettings.getLocales()).toEqual(['de-CH', 'en-GB']);
+});
+
+it.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('applies the theme %s as %s', (theme, expectedScheme) => {
+  jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+  nativeSystemSettings.setColorScheme(theme);
+
+  expect(Appearance.setColorScheme).toHaveBeenCalledWith(expectedScheme);
+});
+
+it.each([
+  ['bluetooth', 'android.settings.BLUETOOTH_SETTINGS'],
+  ['location', 'android.settings.LOCATION_SOURCE_SETTINGS'],
+])('opens the Android %s page with an intent', async (page, expectedAction) => {
+  setPlatform('android');
+  await nativeSystemSettings.openSettings(page);
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith(expectedAction);
+});
+
+it.each([
+  ['android', 'app', 'application'],
+  ['android', 'notifications', 'notifications'],
+  ['ios', 'bluetooth', 'application'],
+])(
+  'on %s opens the page %s as %s settings',
+  async (platform, page, expectedType) => {
+    setPlatform(platform);
+    await nativeSystemSettings.openSettings(page);
+
+    expect(openSettings).toHaveBeenCalledWith(expectedType);
+  },
+);
