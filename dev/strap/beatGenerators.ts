@@ -1,3 +1,9 @@
+import {getPacerPosition} from '../../src/domain/breathing/SessionPlan';
+import {
+  RESONANCE_PACES_BPM,
+  RESONANCE_PLAN,
+} from '../../src/domain/training/resonance';
+import {START_DELAY_MS} from '../../src/tasks/breathing/BreathingSessionController';
 import {createRandom} from '../createRandom';
 
 const RESTING_BREATH_MS = 4600;
@@ -21,6 +27,27 @@ export function* generateRestingBeats(
         amplitudeMs *
           (respiratoryWave + 0.7 * baroreflexWave + getRandom() - 0.5),
     );
+    elapsedMs += rrMs;
+    yield rrMs;
+  }
+}
+
+/**
+ * The rhythm of a user who follows a sweep that starts with the stream. Its
+ * swing around 70 bpm peaks at 20 bpm, at 5.5 breaths per minute.
+ */
+export function* generateResonanceBeats(): Generator<number, never> {
+  for (let elapsedMs = -START_DELAY_MS; ;) {
+    const {blockIndex} = getPacerPosition(
+      RESONANCE_PLAN,
+      Math.max(elapsedMs, 0),
+    );
+    const paceBpm = RESONANCE_PACES_BPM[blockIndex];
+    const swingBpm = 20 - 8 * Math.abs(paceBpm - 5.5);
+    const heartRateBpm =
+      70 -
+      (swingBpm / 2) * Math.cos((2 * Math.PI * paceBpm * elapsedMs) / 60_000);
+    const rrMs = Math.round(60_000 / heartRateBpm);
     elapsedMs += rrMs;
     yield rrMs;
   }

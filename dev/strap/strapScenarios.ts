@@ -1,4 +1,4 @@
-import {generateRestingBeats} from './beatGenerators';
+import {generateResonanceBeats, generateRestingBeats} from './beatGenerators';
 import {
   encodePacket,
   packetizeBeats,
@@ -29,6 +29,9 @@ export const STRAP_SCENARIOS = {
           index === 40 ? encodePacket(60, [2500]) : CONSTANT_PACKET,
         ),
       ),
+  },
+  resonance: {
+    createPacketStream: () => packetizeBeats(generateResonanceBeats()),
   },
   disconnect: {createPacketStream: createRestingStream, disconnectAtSec: 100},
   absent: {createPacketStream: createRestingStream, isAbsent: true},

@@ -17,6 +17,7 @@ const ICON_CIRCLE_SIZE = 38;
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home-variant',
   Breathe: 'weather-windy',
+  Training: 'target',
 };
 
 export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {

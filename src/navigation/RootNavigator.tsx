@@ -6,10 +6,13 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSettings} from '../contexts/SettingsContext';
 import {useTheme} from '../contexts/ThemeContext';
+import {CoherenceLiveScreen} from '../screens/coherenceLive/CoherenceLiveScreen';
 import {HistoryScreen} from '../screens/history/HistoryScreen';
 import {RecordDetailScreen} from '../screens/history/RecordDetailScreen';
 import {MeasureScreen} from '../screens/measure/MeasureScreen';
 import {NoticeScreen} from '../screens/NoticeScreen';
+import {ResonanceFinderScreen} from '../screens/resonance/ResonanceFinderScreen';
+import {ResonanceSweepScreen} from '../screens/resonance/ResonanceSweepScreen';
 import {ResultScreen} from '../screens/result/ResultScreen';
 import {SensorScreen} from '../screens/sensor/SensorScreen';
 import {SessionPlayerScreen} from '../screens/session/SessionPlayerScreen';
@@ -50,6 +53,12 @@ export function RootNavigator({
         <Stack.Screen name="Sensor" component={SensorScreen} />
         <Stack.Screen name="Measure" component={MeasureScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="CoherenceLive" component={CoherenceLiveScreen} />
+        <Stack.Screen
+          name="ResonanceFinder"
+          component={ResonanceFinderScreen}
+        />
+        <Stack.Screen name="ResonanceSweep" component={ResonanceSweepScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
       </Stack.Navigator>

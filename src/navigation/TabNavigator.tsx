@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {BreatheScreen} from '../screens/breathe/BreatheScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {TrainingScreen} from '../screens/training/TrainingScreen';
 import {FloatingTabBar} from './FloatingTabBar';
 import type {TabParamList} from './routes';
 
@@ -18,6 +19,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Breathe" component={BreatheScreen} />
+      <Tab.Screen name="Training" component={TrainingScreen} />
     </Tab.Navigator>
   );
 }

@@ -11,10 +11,11 @@ import type {ReadingDraft} from '../storage/draftRepository';
 export type TabParamList = {
   Home: undefined;
   Breathe: undefined;
+  Training: undefined;
 };
 
 /** The routes that require a paired strap. */
-export type StrapRouteName = 'Measure';
+export type StrapRouteName = 'Measure' | 'CoherenceLive' | 'ResonanceSweep';
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -24,6 +25,9 @@ export type RootStackParamList = {
   Sensor: {nextRouteName: StrapRouteName} | undefined;
   Measure: undefined;
   Result: {draft: ReadingDraft};
+  CoherenceLive: undefined;
+  ResonanceFinder: undefined;
+  ResonanceSweep: undefined;
   History: undefined;
   RecordDetail: RecordReference;
 };

@@ -8,6 +8,12 @@ export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const appStateEmitter = new Emitter();
 
+export function setFrameInterval(intervalMs) {
+  global.requestAnimationFrame = callback =>
+    setTimeout(() => callback(performance.now()), intervalMs);
+  global.cancelAnimationFrame = timer => clearTimeout(timer);
+}
+
 /** Advances in steps, so that React renders between timers. */
 export async function advanceSeconds(durationSec) {
   let remainingMs = durationSec * 1000;

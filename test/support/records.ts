@@ -5,9 +5,11 @@ import {
 } from '../../src/domain/breathing/SessionPlan';
 import {createReading} from '../../src/domain/records/createReading';
 import {createSession} from '../../src/domain/records/createSession';
+import {RESONANCE_PACES_BPM} from '../../src/domain/training/resonance';
 import {findReading, selectReadings} from '../../src/storage/readingRepository';
 import {selectSessions} from '../../src/storage/sessionRepository';
 import {saveReading} from '../../src/tasks/records/saveReading';
+import {saveSession} from '../../src/tasks/records/saveSession';
 import {DAY_MS} from './clock';
 
 /** Builds a good reading whose intervals alternate by rmssdMs. */
@@ -79,4 +81,18 @@ export async function listStoredReadings(store) {
 
 export function listStoredSessions(store) {
   return selectSessions(store, 'ORDER BY startedAtEpochMs');
+}
+
+/** Every block is flagged when bestPaceBpm is null. */
+export function seedResonanceResult(store, bestPaceBpm) {
+  const blocks = RESONANCE_PACES_BPM.map(paceBpm => ({
+    paceBpm,
+    meanSwingBpm: paceBpm === bestPaceBpm ? 20 : 10,
+    isFlagged: bestPaceBpm === null,
+  }));
+  return saveSession(
+    store,
+    buildSession({mode: 'resonance', durationSec: 600}),
+    {blocks, bestPaceBpm},
+  );
 }

@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import fc from 'fast-check';
 import {AppState} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
-import {appStateEmitter, TEST_START_TIME} from './clock';
+import {appStateEmitter, setFrameInterval, TEST_START_TIME} from './clock';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -18,6 +18,8 @@ beforeEach(() => {
     now: TEST_START_TIME,
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
+  // Animation frames dominate the run time of a simulated session.
+  setFrameInterval(250);
   AppState.addEventListener.mockImplementation((_eventName, listener) => ({
     remove: appStateEmitter.subscribe(listener),
   }));

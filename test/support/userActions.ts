@@ -31,7 +31,7 @@ export async function startBreathing() {
 }
 
 // The fake strap connects in 0.5 s and sends its first packet 1 s later.
-export const FIRST_PACKET_DELAY_SEC = 1.5;
+const FIRST_PACKET_DELAY_SEC = 1.5;
 
 /** Connects the paired strap from Home and returns to Home. */
 export async function connectStrap() {
@@ -52,4 +52,12 @@ export async function startRecording(length = '1 min') {
 export async function completeReading() {
   await startRecording();
   await advanceSeconds(60);
+}
+
+/** Starts a resonance sweep with the paired strap and advances to its first inhale. */
+export async function startSweep() {
+  await openTab('Training');
+  await pressButton(/^Resonance Finder/);
+  await pressButton('Start');
+  await advanceSeconds(FIRST_PACKET_DELAY_SEC + 3);
 }

@@ -1,13 +1,12 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {extent, sum} from 'simple-statistics';
 import {useLocale} from '../../contexts/LocaleContext';
 import {toHeartRateBpm} from '../../domain/hrv/toHeartRateBpm';
-import {useLayoutWidth} from '../../hooks/useLayoutWidth';
 import {formatDuration} from '../../i18n/formatDuration';
 import {AppText} from '../AppText';
 import {Card} from '../layout/Card';
 import {BEAT_PLOT_HEIGHT, BeatPlot, type BeatPoint} from './BeatPlot';
+import {ChartFrame} from './ChartFrame';
 import {getAxisDomain} from './getAxisDomain';
 
 const LIVE_WINDOW_SEC = 60;
@@ -50,7 +49,6 @@ function createBeatPoints(
 
 function BeatChartView(props: Props) {
   const {t, formatBpm, formatMs} = useLocale();
-  const {width, onLayout} = useLayoutWidth();
   const {title, caption, formatValue, axisStep} =
     props.metric === 'rr'
       ? {
@@ -87,33 +85,25 @@ function BeatChartView(props: Props) {
 
   return (
     <Card title={title} caption={caption}>
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={onLayout}
-        style={styles.plot}>
-        {!hasLine && (
-          <AppText variant="label" color="textSecondary" isCentered>
-            {summary}
-          </AppText>
-        )}
-        {hasLine && width > 0 && (
-          <BeatPlot
-            width={width}
-            points={points}
-            yDomain={getAxisDomain(min, max, axisStep)}
-            xLabels={xLabels}
-          />
-        )}
-      </View>
+      <ChartFrame summary={summary} height={BEAT_PLOT_HEIGHT}>
+        {width =>
+          hasLine ? (
+            <BeatPlot
+              width={width}
+              points={points}
+              yDomain={getAxisDomain(min, max, axisStep)}
+              xLabels={xLabels}
+            />
+          ) : (
+            <AppText variant="label" color="textSecondary" isCentered>
+              {summary}
+            </AppText>
+          )
+        }
+      </ChartFrame>
     </Card>
   );
 }
 
 /** A per-beat line chart. Memoized, so that countdown ticks do not redraw it. */
 export const BeatChart = memo(BeatChartView);
-
-const styles = StyleSheet.create({
-  plot: {height: BEAT_PLOT_HEIGHT, justifyContent: 'center'},
-});

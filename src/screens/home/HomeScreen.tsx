@@ -7,6 +7,7 @@ import {QueryView} from '../../components/feedback/QueryView';
 import {CenteredContent} from '../../components/layout/CenteredContent';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {StatRow} from '../../components/StatCard';
+import {StreakCard} from '../../components/StreakCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import {getTimeOfDay} from '../../domain/time/timeOfDay';
@@ -18,6 +19,7 @@ import {loadHomeSummary} from '../../tasks/records/loadHomeSummary';
 import {HomeActions} from './HomeActions';
 import {LastReadingCard} from './LastReadingCard';
 import {ReadinessRing} from './ReadinessRing';
+import {TrainingGoalCard} from './TrainingGoalCard';
 
 export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
   const {t} = useLocale();
@@ -26,6 +28,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
   const query = useRecordQuery(
     useCallback(store => loadHomeSummary(store, today), [today]),
   );
+  const openTraining = () => navigation.navigate('Training');
 
   return (
     <ScreenLayout
@@ -59,7 +62,15 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
                   reading={summary.latestReading}
                   today={today}
                 />
+                <StreakCard
+                  streakDays={summary.training.streakDays}
+                  onPress={openTraining}
+                />
               </StatRow>
+              <TrainingGoalCard
+                training={summary.training}
+                onPress={openTraining}
+              />
               <ExplanationButton terms={['rmssd', 'baseline']} />
             </>
           ) : (

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StatCard} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadingSummary} from '../../domain/records/Reading';
@@ -10,6 +11,7 @@ type Props = {reading: ReadingSummary | null; today: LocalDate};
 
 export function LastReadingCard({reading, today}: Props) {
   const {t, formatDate, formatMs, formatTime} = useLocale();
+  const navigation = useNavigation();
   if (!reading) {
     return (
       <StatCard
@@ -28,6 +30,12 @@ export function LastReadingCard({reading, today}: Props) {
     <StatCard
       icon="heart-pulse"
       value={formatMs(reading.rmssdMs)}
+      onPress={() =>
+        navigation.navigate('RecordDetail', {
+          recordType: 'reading',
+          recordId: reading.id,
+        })
+      }
       label={joinDetails(
         t('home.lastReading', {time}),
         reading.qualityGrade === 'poor' && t('result.poorSignalShort'),

@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import {calculateMeanSwing} from '../../domain/breathing/analyzeSwing';
 import {createSession} from '../../domain/records/createSession';
+import {evaluateSweep} from '../../domain/training/resonance';
 import type {RecordStore} from '../../storage/RecordStore';
 import type {Unsubscribe} from '../../utils/Emitter';
 import {ObservableState} from '../../utils/ObservableState';
@@ -60,7 +61,7 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
 
   private writeRecord(): Promise<void> {
     const {plan} = this.controller;
-    const {elapsedMs} = this.controller.getState();
+    const {status, elapsedMs} = this.controller.getState();
     const blockAnalyses = this.swingTracker.analyzeBlocks();
     const session = createSession(plan, {
       id: this.sessionId,
@@ -69,6 +70,12 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
       meanSwingBpm: calculateMeanSwing(blockAnalyses),
       sensorUsed: blockAnalyses.some(({beatCount}) => beatCount > 0),
     });
-    return saveSession(this.store, session);
+    const isCompletedSweep =
+      plan.mode === 'resonance' && status === 'completed';
+    return saveSession(
+      this.store,
+      session,
+      isCompletedSweep ? evaluateSweep(blockAnalyses) : null,
+    );
   }
 }

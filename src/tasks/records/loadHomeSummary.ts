@@ -1,16 +1,19 @@
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
 import type {ReadingSummary} from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
+import type {TrainingProgress} from '../../domain/training/trainingProgram';
 import {findRecordDateRange} from '../../storage/findRecordDateRange';
 import {
   findLatestReading,
   listReadingsByDate,
 } from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
+import {loadTrainingProgress} from '../training/loadTrainingProgress';
 import {loadReadingAssessment} from './loadReadingAssessment';
 
 export type HomeSummary = {
   hasRecords: boolean;
+  training: TrainingProgress;
   latestReading: ReadingSummary | null;
   hasReadingToday: boolean;
   /** The assessment of today's latest good or fair reading. */
@@ -30,6 +33,7 @@ export async function loadHomeSummary(
     .at(-1);
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,
+    training: await loadTrainingProgress(store, today),
     latestReading: await findLatestReading(store),
     hasReadingToday: todayReadings.length > 0,
     todayAssessment: reliableReading

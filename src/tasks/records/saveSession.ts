@@ -1,9 +1,12 @@
+import {v4 as createUuid} from 'uuid';
 import type {Session} from '../../domain/records/Session';
+import type {SweepEvaluation} from '../../domain/training/resonance';
 import {
   creditTrainingTime,
   sumTrainingSec,
 } from '../../domain/training/trainingProgram';
 import type {RecordStore} from '../../storage/RecordStore';
+import {createSaveResonanceResultCommand} from '../../storage/resonanceRepository';
 import {
   createSaveSessionCommand,
   listSessionsByDate,
@@ -31,15 +34,29 @@ async function createTrainingCreditCommand(
   );
 }
 
-/** Upserts session and, in training mode, credits its date. Idempotent. */
+/**
+ * Upserts session with the result of a completed sweep, and credits the date
+ * of a training session. Idempotent.
+ */
 export function saveSession(
   store: RecordStore,
   session: Session,
+  sweep: SweepEvaluation | null = null,
 ): Promise<void> {
   return store.writeBatch(async () => {
     const commands = [createSaveSessionCommand(session)];
     if (session.mode === 'training') {
       commands.push(await createTrainingCreditCommand(store, session));
+    }
+    if (sweep) {
+      commands.push(
+        createSaveResonanceResultCommand({
+          ...sweep,
+          id: createUuid(),
+          sessionId: session.id,
+          date: session.startedAt,
+        }),
+      );
     }
     return commands;
   });

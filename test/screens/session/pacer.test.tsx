@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {advanceSeconds} from '../../support/clock';
+import {advanceSeconds, setFrameInterval} from '../../support/clock';
 import {renderApp} from '../../support/renderApp';
 import {openTab, pressButton, startBreathing} from '../../support/userActions';
 
@@ -12,6 +12,7 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 beforeEach(() => {
+  setFrameInterval(16);
   useReducedMotion.mockReturnValue(false);
 });
 

@@ -1,0 +1,29 @@
+import {BeatChart} from '../../components/charts/BeatChart';
+import {
+  createPacedPlan,
+  MAX_SESSION_DURATION_MIN,
+} from '../../domain/breathing/SessionPlan';
+import {useBreathingSession} from '../../hooks/useBreathingSession';
+import {useObservableState} from '../../hooks/useObservableState';
+import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
+import {CoherencePanel} from '../session/CoherencePanel';
+import {SessionPlayer} from '../session/SessionPlayer';
+
+function HeartRateCurve({swingTracker}: {swingTracker: SwingTracker}) {
+  const {rrClean} = useObservableState(swingTracker);
+  return <BeatChart metric="heartRate" isLive rrClean={rrClean} />;
+}
+
+type Props = {paceBpm: number; onSaved: (sessionId: string) => void};
+
+export function CoherenceLivePlayer({paceBpm, onSaved}: Props) {
+  const session = useBreathingSession(
+    createPacedPlan('free', paceBpm, MAX_SESSION_DURATION_MIN),
+  );
+  return (
+    <SessionPlayer session={session} isCompact onSaved={onSaved}>
+      <CoherencePanel swingTracker={session.swingTracker} />
+      <HeartRateCurve swingTracker={session.swingTracker} />
+    </SessionPlayer>
+  );
+}

@@ -1,0 +1,83 @@
+import {Button} from '../../components/controls/Button';
+import {ErrorNotice} from '../../components/feedback/ErrorNotice';
+import {ExplanationButton} from '../../components/feedback/ExplanationButton';
+import {QueryView} from '../../components/feedback/QueryView';
+import {StatusCard} from '../../components/feedback/StatusCard';
+import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useRecordStore} from '../../contexts/RecordStoreContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {useStrapNavigation} from '../../hooks/useStrapNavigation';
+import type {RecordStore} from '../../storage/RecordStore';
+import {findLatestResonanceResult} from '../../storage/resonanceRepository';
+import {getTrainingState} from '../../storage/trainingRepository';
+import {saveResonancePace} from '../../tasks/training/saveResonancePace';
+import {ResonanceResultCard} from './ResonanceResultCard';
+
+async function loadLatestSweep(store: RecordStore) {
+  const result = await findLatestResonanceResult(store);
+  const {resonancePaceBpm} = await getTrainingState(store);
+  return (
+    result && {
+      result,
+      isPaceInUse:
+        resonancePaceBpm !== null && resonancePaceBpm === result.bestPaceBpm,
+    }
+  );
+}
+
+export function ResonanceFinderScreen() {
+  const {t} = useLocale();
+  const store = useRecordStore();
+  const openStrapScreen = useStrapNavigation();
+  const query = useRecordQuery(loadLatestSweep);
+  const saveAction = useAsyncAction((paceBpm: number) =>
+    saveResonancePace(store, paceBpm),
+  );
+  const sweep = query.status === 'loaded' ? query.data : null;
+  const offeredPaceBpm =
+    sweep && !sweep.isPaceInUse ? sweep.result.bestPaceBpm : null;
+
+  return (
+    <ScreenLayout
+      title={t('sessionNames.resonance')}
+      backButton="back"
+      footer={
+        <>
+          {saveAction.status === 'failed' && (
+            <ErrorNotice
+              message={t('errors.saveFailed')}
+              onRetry={saveAction.retry}
+            />
+          )}
+          {offeredPaceBpm !== null && (
+            <Button
+              label={t('resonance.usePace')}
+              onPress={() => saveAction.run(offeredPaceBpm)}
+            />
+          )}
+          <Button
+            label={t(sweep ? 'resonance.runAgain' : 'common.start')}
+            icon="play"
+            variant={offeredPaceBpm === null ? 'primary' : 'secondary'}
+            onPress={() => openStrapScreen('ResonanceSweep')}
+          />
+        </>
+      }>
+      <QueryView query={query}>
+        {() => (
+          <>
+            {sweep && <ResonanceResultCard {...sweep} />}
+            <StatusCard
+              icon="magnify"
+              title={t('resonance.introTitle')}
+              message={t('resonance.intro')}
+            />
+            <ExplanationButton terms={['swing']} />
+          </>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

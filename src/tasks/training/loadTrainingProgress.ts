@@ -1,0 +1,24 @@
+import type {LocalDate} from '../../domain/time/localDate';
+import {
+  getTrainingProgress,
+  sumTrainingSec,
+  type TrainingProgress,
+} from '../../domain/training/trainingProgram';
+import type {RecordStore} from '../../storage/RecordStore';
+import {listSessionsByDate} from '../../storage/sessionRepository';
+import {getTrainingState} from '../../storage/trainingRepository';
+
+export async function loadTrainingProgress(
+  store: RecordStore,
+  today: LocalDate,
+): Promise<TrainingProgress> {
+  const sessions = await listSessionsByDate(store, {
+    startDate: today,
+    endDate: today,
+  });
+  return getTrainingProgress(
+    await getTrainingState(store),
+    today,
+    sumTrainingSec(sessions),
+  );
+}

@@ -1,0 +1,50 @@
+import {createRandom} from '../../../dev/createRandom';
+import {STRAP_SCENARIOS} from '../../../dev/strap/strapScenarios';
+import {
+  evaluateSweep,
+  RESONANCE_PLAN,
+} from '../../../src/domain/training/resonance';
+import {BreathingSessionController} from '../../../src/tasks/breathing/BreathingSessionController';
+import {SwingTracker} from '../../../src/tasks/breathing/SwingTracker';
+import {StrapSignal} from '../../../src/tasks/strap/StrapSignal';
+
+/** Delivers the scenario's byte packets in order, each up to getLatencyMs() late. */
+function runSweep(getLatencyMs) {
+  const controller = new BreathingSessionController(RESONANCE_PLAN);
+  const signal = new StrapSignal();
+  const tracker = new SwingTracker(controller);
+  tracker.trackSignal(signal);
+  controller.resumeSession();
+
+  const startMs = performance.now();
+  const stream = STRAP_SCENARIOS.resonance.createPacketStream();
+  while (controller.getState().status === 'running') {
+    const {offsetMs, bytes} = stream.next().value;
+    jest.advanceTimersByTime(
+      Math.max(startMs + offsetMs + getLatencyMs() - performance.now(), 0),
+    );
+    signal.handlePacket(bytes);
+  }
+  return evaluateSweep(tracker.analyzeBlocks());
+}
+
+it('measures a peak swing of about 20 bpm', () => {
+  const {blocks} = runSweep(() => 0);
+
+  expect(blocks.map(({meanSwingBpm}) => Math.round(meanSwingBpm))).toEqual([
+    12, 16, 20, 16, 12,
+  ]);
+});
+
+it.each([0, 1000, 2000, 3000, 4000])(
+  'selects 5.5 when RR intervals arrive %i ms late',
+  latencyMs => {
+    expect(runSweep(() => latencyMs).bestPaceBpm).toBe(5.5);
+  },
+);
+
+it('selects 5.5 when the latency varies between 0 and 4 s', () => {
+  const getRandom = createRandom(11);
+
+  expect(runSweep(() => Math.round(4000 * getRandom())).bestPaceBpm).toBe(5.5);
+});
