@@ -25,6 +25,10 @@ export function createFormatters(locale: string, t: TFunction) {
     month: 'short',
     day: 'numeric',
   });
+  const monthYearFormat = new Intl.DateTimeFormat(locale, {
+    year: 'numeric',
+    month: 'short',
+  });
   const timeFormat = new Intl.DateTimeFormat(locale, {
     hour: 'numeric',
     minute: '2-digit',
@@ -32,6 +36,12 @@ export function createFormatters(locale: string, t: TFunction) {
 
   function formatNumber(value: number, digits: FractionDigits = 0): string {
     return numberFormats[digits].format(value);
+  }
+
+  // Intl's signDisplay option is unavailable on Hermes for iOS.
+  function formatSignedInteger(value: number): string {
+    const sign = value < 0 ? '−' : '+';
+    return `${value === 0 ? '±' : sign}${formatNumber(Math.abs(value))}`;
   }
 
   function createUnitFormatter(
@@ -46,6 +56,7 @@ export function createFormatters(locale: string, t: TFunction) {
 
   return {
     formatNumber,
+    formatSignedInteger,
     formatMs: createUnitFormatter('ms'),
     formatBpm: createUnitFormatter('bpm'),
     formatSeconds: createUnitFormatter('seconds'),
@@ -54,6 +65,7 @@ export function createFormatters(locale: string, t: TFunction) {
     formatPace: createUnitFormatter('pace', 1),
     formatDate: (date: Date) => dateFormat.format(date),
     formatMonthDay: (date: Date) => monthDayFormat.format(date),
+    formatMonthYear: (date: Date) => monthYearFormat.format(date),
     formatTime: (date: Date) => timeFormat.format(date),
     formatDateTime: (date: Date) =>
       `${dateFormat.format(date)}, ${timeFormat.format(date)}`,

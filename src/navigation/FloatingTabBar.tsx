@@ -18,6 +18,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home-variant',
   Breathe: 'weather-windy',
   Training: 'target',
+  Trends: 'chart-line',
 };
 
 export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {

@@ -5,6 +5,7 @@ import {
 import {BreatheScreen} from '../screens/breathe/BreatheScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {TrainingScreen} from '../screens/training/TrainingScreen';
+import {TrendsScreen} from '../screens/trends/TrendsScreen';
 import {FloatingTabBar} from './FloatingTabBar';
 import type {TabParamList} from './routes';
 
@@ -20,6 +21,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Breathe" component={BreatheScreen} />
       <Tab.Screen name="Training" component={TrainingScreen} />
+      <Tab.Screen name="Trends" component={TrendsScreen} />
     </Tab.Navigator>
   );
 }

@@ -12,6 +12,7 @@ export type TabParamList = {
   Home: undefined;
   Breathe: undefined;
   Training: undefined;
+  Trends: undefined;
 };
 
 /** The routes that require a paired strap. */

@@ -1,4 +1,5 @@
-import {max, mean, min} from 'simple-statistics';
+import {max, min} from 'simple-statistics';
+import {calculateMean} from '../../utils/calculateMean';
 import {correctArtefacts} from '../hrv/correctArtefacts';
 import {toHeartRateBpm} from '../hrv/toHeartRateBpm';
 
@@ -56,5 +57,5 @@ export function calculateMeanSwing(
   const swingsBpm = analyses.flatMap(({cycleSwingsBpm}) => [
     ...cycleSwingsBpm.values(),
   ]);
-  return swingsBpm.length > 0 ? mean(swingsBpm) : null;
+  return calculateMean(swingsBpm);
 }

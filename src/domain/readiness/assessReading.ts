@@ -1,4 +1,8 @@
-import type {ReadingSummary, Position} from '../records/Reading';
+import {
+  isReliableReading,
+  type Position,
+  type ReadingSummary,
+} from '../records/Reading';
 import {
   calculateReadiness,
   calculateReadinessThresholds,
@@ -43,9 +47,7 @@ export function assessReading(
   const baseline = candidates.filter(candidate => {
     const ageMs = reading.startedAtEpochMs - candidate.startedAtEpochMs;
     return (
-      candidate.qualityGrade !== 'poor' &&
-      ageMs > 0 &&
-      ageMs <= BASELINE_WINDOW_MS
+      isReliableReading(candidate) && ageMs > 0 && ageMs <= BASELINE_WINDOW_MS
     );
   });
   const lnRmssdValues = baseline.map(({lnRmssd}) => lnRmssd);

@@ -31,3 +31,10 @@ export type ReadingSeries = Pick<
 
 /** A reading without its per-beat arrays, as list queries return it. */
 export type ReadingSummary = Omit<Reading, keyof ReadingSeries>;
+
+/** Poor readings are stored, but excluded from baselines and averages. */
+export function isReliableReading({
+  qualityGrade,
+}: Pick<Reading, 'qualityGrade'>): boolean {
+  return qualityGrade !== 'poor';
+}

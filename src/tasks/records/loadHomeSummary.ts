@@ -1,5 +1,8 @@
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
-import type {ReadingSummary} from '../../domain/records/Reading';
+import {
+  isReliableReading,
+  type ReadingSummary,
+} from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
 import {findRecordDateRange} from '../../storage/findRecordDateRange';
@@ -28,9 +31,7 @@ export async function loadHomeSummary(
     startDate: today,
     endDate: today,
   });
-  const reliableReading = todayReadings
-    .filter(({qualityGrade}) => qualityGrade !== 'poor')
-    .at(-1);
+  const reliableReading = todayReadings.filter(isReliableReading).at(-1);
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,
     training: await loadTrainingProgress(store, today),

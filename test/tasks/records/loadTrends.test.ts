@@ -1,0 +1,86 @@
+import {loadTrends} from '../../../src/tasks/records/loadTrends';
+import {createInMemoryStore} from '../../fakes/createInMemoryDatabase';
+import {createDailyReadings, seedReadings} from '../../support/records';
+
+async function loadTrendsOf(readings) {
+  const store = await createInMemoryStore();
+  await seedReadings(store, readings);
+  return loadTrends(store, '2027-01-04');
+}
+
+it.each([7, 30])(
+  'averages today and the previous dates of a %i-day window',
+  async dayCount => {
+    const {windows} = await loadTrendsOf([
+      {daysAgo: dayCount, rmssdMs: 100},
+      {daysAgo: dayCount - 1, rmssdMs: 40},
+      {daysAgo: 0, rmssdMs: 60},
+    ]);
+
+    expect(windows[dayCount].rmssdMs.mean).toBe(50);
+  },
+);
+
+it('represents a missing day as a gap', async () => {
+  const {windows} = await loadTrendsOf([
+    {daysAgo: 2, rmssdMs: 40},
+    {daysAgo: 0, rmssdMs: 60},
+  ]);
+
+  expect(windows[7].rmssdMs.series.points.map(({value}) => value)).toEqual([
+    null,
+    null,
+    null,
+    null,
+    40,
+    null,
+    60,
+  ]);
+});
+
+it('leaves poor readings out of every mean', async () => {
+  const tags = {sleep: '3'};
+  const trends = await loadTrendsOf([
+    {daysAgo: 1, rmssdMs: 40, tags},
+    {rmssdMs: 150, qualityGrade: 'poor', tags},
+  ]);
+
+  expect(trends.windows[7].rmssdMs.mean).toBe(40);
+  expect(trends.timesOfDay.groups[0].meanRmssdMs).toBe(40);
+  expect(trends.tags.impacts[0].withTag.meanRmssdMs).toBe(40);
+});
+
+it('averages readiness over the readings that have a light', async () => {
+  const {windows} = await loadTrendsOf(
+    createDailyReadings([48, 50, 52, 50, 50, 55, 20]),
+  );
+
+  expect(windows[30]).toMatchObject({
+    readiness: {mean: 2},
+    lightCounts: {green: 1, amber: 0, red: 1},
+  });
+});
+
+it('names the time of day with the highest mean RMSSD', async () => {
+  const {timesOfDay} = await loadTrendsOf([
+    {time: '2025-06-01T18:00', rmssdMs: 60},
+    {rmssdMs: 40},
+  ]);
+
+  expect(timesOfDay.bestTimeOfDay).toBe('evening');
+});
+
+it('names no best time of day when only one has readings', async () => {
+  const {timesOfDay} = await loadTrendsOf(createDailyReadings([40, 50, 60]));
+
+  expect(timesOfDay.bestTimeOfDay).toBeNull();
+});
+
+it('has no mean without a tag that every reading has', async () => {
+  const {tags} = await loadTrendsOf([{tags: {alcohol: 'no'}}]);
+
+  expect(tags.impacts[0].withoutTag).toEqual({
+    readingCount: 0,
+    meanRmssdMs: null,
+  });
+});
