@@ -1,10 +1,23 @@
 import {createInstance, type TFunction} from 'i18next';
+import type {Language} from '../domain/settings/language';
 import {createFormatters, type Formatters} from './createFormatters';
+import de from './locales/de.json';
 import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import pt from './locales/pt.json';
 
 export type Localization = Formatters & {locale: string; t: TFunction};
 
-const RESOURCES = {en: {translation: en}};
+const RESOURCES: Record<Language, {translation: typeof en}> = {
+  en: {translation: en},
+  de: {translation: de},
+  fr: {translation: fr},
+  es: {translation: es},
+  it: {translation: it},
+  pt: {translation: pt},
+};
 
 /** The language of locale selects the translations, and its region the formats. */
 export function createLocalization(locale: string): Localization {
