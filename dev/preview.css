@@ -63,3 +63,8 @@ aside {
     margin-top: 4px;
   }
 }
+
+.date-time-input {
+  padding: 12px;
+  font: inherit;
+}

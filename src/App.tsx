@@ -5,6 +5,7 @@ import {ErrorScreen} from './components/feedback/ErrorScreen';
 import {SettingsErrorDialog} from './components/feedback/SettingsErrorDialog';
 import {LocaleProvider} from './contexts/LocaleContext';
 import {RecordStoreProvider} from './contexts/RecordStoreContext';
+import {ReminderProvider} from './contexts/ReminderContext';
 import {ServicesProvider} from './contexts/ServicesContext';
 import {SettingsProvider} from './contexts/SettingsContext';
 import {StrapProvider} from './contexts/StrapContext';
@@ -24,7 +25,9 @@ function AppContent() {
   return (
     <RecordStoreProvider value={launch.store}>
       <StrapProvider>
-        <RootNavigator initialDraft={launch.draft} />
+        <ReminderProvider>
+          <RootNavigator initialDraft={launch.draft} />
+        </ReminderProvider>
         <SettingsErrorDialog />
       </StrapProvider>
     </RecordStoreProvider>

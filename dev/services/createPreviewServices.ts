@@ -4,6 +4,8 @@ import type {StrapSource} from '../../src/services/StrapSource';
 import {findRecordDateRange} from '../../src/storage/findRecordDateRange';
 import {openRecordStore} from '../../src/storage/RecordStore';
 import {seedSampleHistory} from '../seedSampleHistory';
+import {BrowserDateTimePicker} from './BrowserDateTimePicker';
+import {browserFileExporter} from './browserFileExporter';
 import {browserTonePlayer} from './browserTonePlayer';
 import {openBrowserDatabase} from './openBrowserDatabase';
 
@@ -38,5 +40,15 @@ export function createPreviewServices(
       acquire: createCallLogger('screenWakeLock.acquire'),
       release: createCallLogger('screenWakeLock.release'),
     },
+    reminderScheduler: {
+      requestPermission: createCallLogger(
+        'reminderScheduler.requestPermission',
+      ),
+      checkPermission: async () => true,
+      scheduleReminders: createCallLogger('scheduleReminders'),
+      cancelReminders: createCallLogger('cancelReminders'),
+    },
+    fileExporter: browserFileExporter,
+    DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -11,7 +11,7 @@ type LaunchState =
 
 /** Loads the settings, opens the database and finds an unsaved reading. */
 export function useLaunchState(): LaunchState {
-  const {openDatabase} = useServices();
+  const {openDatabase, fileExporter} = useServices();
   const settingsStore = useSettingsStore();
   const [state, setState] = useState<LaunchState>({status: 'loading'});
 
@@ -28,6 +28,12 @@ export function useLaunchState(): LaunchState {
     }
     loadStoredData();
   }, [openDatabase, settingsStore]);
+
+  useEffect(() => {
+    // A share target may read its file late, so exports stay until the next
+    // launch. A failed deletion is repeated at the launch after that.
+    fileExporter.clearExportCache().catch(() => {});
+  }, [fileExporter]);
 
   return state;
 }

@@ -19,6 +19,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Breathe: 'weather-windy',
   Training: 'target',
   Trends: 'chart-line',
+  Settings: 'cog',
 };
 
 export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {

@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSettings} from '../contexts/SettingsContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {CoherenceLiveScreen} from '../screens/coherenceLive/CoherenceLiveScreen';
+import {ExportScreen} from '../screens/export/ExportScreen';
 import {HistoryScreen} from '../screens/history/HistoryScreen';
 import {RecordDetailScreen} from '../screens/history/RecordDetailScreen';
 import {MeasureScreen} from '../screens/measure/MeasureScreen';
@@ -17,6 +18,7 @@ import {ResultScreen} from '../screens/result/ResultScreen';
 import {SensorScreen} from '../screens/sensor/SensorScreen';
 import {SessionPlayerScreen} from '../screens/session/SessionPlayerScreen';
 import {SessionSummaryScreen} from '../screens/session/SessionSummaryScreen';
+import {WellnessNoticeScreen} from '../screens/settings/WellnessNoticeScreen';
 import type {ReadingDraft} from '../storage/draftRepository';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -61,6 +63,8 @@ export function RootNavigator({
         <Stack.Screen name="ResonanceSweep" component={ResonanceSweepScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="WellnessNotice" component={WellnessNoticeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {BreatheScreen} from '../screens/breathe/BreatheScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {TrainingScreen} from '../screens/training/TrainingScreen';
 import {TrendsScreen} from '../screens/trends/TrendsScreen';
 import {FloatingTabBar} from './FloatingTabBar';
@@ -22,6 +23,7 @@ export function TabNavigator() {
       <Tab.Screen name="Breathe" component={BreatheScreen} />
       <Tab.Screen name="Training" component={TrainingScreen} />
       <Tab.Screen name="Trends" component={TrendsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -13,6 +13,7 @@ export type TabParamList = {
   Breathe: undefined;
   Training: undefined;
   Trends: undefined;
+  Settings: undefined;
 };
 
 /** The routes that require a paired strap. */
@@ -31,6 +32,8 @@ export type RootStackParamList = {
   ResonanceSweep: undefined;
   History: undefined;
   RecordDetail: RecordReference;
+  Export: undefined;
+  WellnessNotice: undefined;
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> =

@@ -1,6 +1,10 @@
+import type {ComponentType} from 'react';
 import type {SqlDatabase} from '../storage/SqlDatabase';
+import type {DateTimePickerProps} from './DateTimePicker';
+import type {FileExporter} from './FileExporter';
 import type {HapticFeedback} from './HapticFeedback';
 import type {KeyValueStore} from './KeyValueStore';
+import type {ReminderScheduler} from './ReminderScheduler';
 import type {ScreenWakeLock} from './ScreenWakeLock';
 import type {StrapSource} from './StrapSource';
 import type {SystemSettings} from './SystemSettings';
@@ -15,4 +19,7 @@ export type Services = {
   tonePlayer: TonePlayer;
   hapticFeedback: HapticFeedback;
   screenWakeLock: ScreenWakeLock;
+  reminderScheduler: ReminderScheduler;
+  fileExporter: FileExporter;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 };

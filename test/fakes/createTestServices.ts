@@ -1,3 +1,5 @@
+import {createElement} from 'react';
+import {View} from 'react-native';
 import {FakeStrapSource} from '../../dev/strap/FakeStrapSource';
 import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
 import {createInMemoryDatabase} from './createInMemoryDatabase';
@@ -49,6 +51,44 @@ function createWakeLockSpy() {
   };
 }
 
+function createReminderSchedulerSpy() {
+  return {
+    reminders: [],
+    requestPermission: jest.fn(async () => {}),
+    checkPermission: jest.fn(async () => true),
+    async scheduleReminders(timestampsMs, content) {
+      this.reminders.push(
+        ...timestampsMs.map(timestampMs => ({
+          date: new Date(timestampMs),
+          ...content,
+        })),
+      );
+    },
+    async cancelReminders() {
+      this.reminders = [];
+    },
+  };
+}
+
+function createFileExporterSpy() {
+  const cachedFiles = new Map();
+  const sharedFiles = [];
+  async function writeFile(fileName, content) {
+    cachedFiles.set(fileName, content);
+    return fileName;
+  }
+  return {
+    cachedFiles,
+    sharedFiles,
+    writeTextFile: jest.fn(writeFile),
+    writePdfFile: writeFile,
+    captureView: async () => 'data:image/png;base64,AAAA',
+    shareFile: async (path, mimeType) =>
+      sharedFiles.push({path, mimeType, content: cachedFiles.get(path)}),
+    clearExportCache: async () => cachedFiles.clear(),
+  };
+}
+
 export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
   const database = await createInMemoryDatabase();
   return {
@@ -63,5 +103,9 @@ export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
     tonePlayer: createTonePlayerSpy(),
     hapticFeedback: {playVibration: jest.fn()},
     screenWakeLock: createWakeLockSpy(),
+    reminderScheduler: createReminderSchedulerSpy(),
+    fileExporter: createFileExporterSpy(),
+    DateTimePicker: props =>
+      createElement(View, {testID: 'date-time-picker', ...props}),
   };
 }

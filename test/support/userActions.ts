@@ -15,6 +15,12 @@ export async function typeText(label, text) {
   await advanceSeconds(0);
 }
 
+export async function pickDateTime(fieldName, time) {
+  await pressButton(fieldName);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(time));
+  await advanceSeconds(0);
+}
+
 /** The test renderer performs no layout, so charts need this event. */
 export async function emitLayout(element) {
   fireEvent(element, 'layout', {

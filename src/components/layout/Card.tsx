@@ -9,12 +9,15 @@ type Props = ViewProps & {
   /** Appears beside title. */
   caption?: string;
   isTinted?: boolean;
+  /** For children that are full-height controls and need no spacing. */
+  isCompact?: boolean;
 };
 
 export function Card({
   title,
   caption,
   isTinted,
+  isCompact,
   style,
   children,
   ...viewProps
@@ -22,7 +25,14 @@ export function Card({
   const {colors} = useTheme();
   const backgroundColor = isTinted ? colors.surfaceVariant : colors.surface;
   return (
-    <View {...viewProps} style={[styles.card, {backgroundColor}, style]}>
+    <View
+      {...viewProps}
+      style={[
+        styles.card,
+        isCompact && styles.compact,
+        {backgroundColor},
+        style,
+      ]}>
       {title !== undefined && (
         <Row isJustified>
           <AppText role="heading" variant="bodyBold">
@@ -48,4 +58,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  compact: {gap: 0, paddingVertical: SPACING.xs},
 });

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {
+  isScaleKind,
   type Tag,
   TAG_KINDS,
   TAG_VALUES,
@@ -19,7 +20,7 @@ export function TagPicker({selectedTags, onPress}: Props) {
     <View key={kind} style={styles.group}>
       <Row isJustified>
         <AppText>{t(`tags.kinds.${kind}`)}</AppText>
-        {(kind === 'sleep' || kind === 'stress') && (
+        {isScaleKind(kind) && (
           <AppText variant="caption" color="textSecondary">
             {t(`tags.scales.${kind}`)}
           </AppText>

@@ -13,6 +13,11 @@ export const TAG_VALUES = {
 } as const;
 export type TagValue = (typeof TAG_VALUES)[TagKind][number];
 
+/** Whether the values of kind are the numbers 1 to 5. */
+export function isScaleKind(kind: TagKind): kind is 'sleep' | 'stress' {
+  return kind === 'sleep' || kind === 'stress';
+}
+
 export type Tag = {kind: TagKind; value: TagValue};
 
 /** A record has at most one value per kind. */

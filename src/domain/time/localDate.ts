@@ -35,3 +35,11 @@ export function countDaysBetween(
     parseLocalDate(startDate),
   );
 }
+
+/** Returns the dayCount dates that end on endDate. */
+export function getTrailingRange(
+  endDate: LocalDate,
+  dayCount: number,
+): DateRange {
+  return {startDate: addLocalDays(endDate, 1 - dayCount), endDate};
+}

@@ -1,4 +1,4 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useRecordStore} from '../../contexts/RecordStoreContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {type QueryState, useRecordQuery} from '../../hooks/useRecordQuery';
@@ -15,6 +15,9 @@ export function useHistoryPages(filter: HistoryFilter) {
   const store = useRecordStore();
   // A rerun reloads this many entries, which preserves the scroll position.
   const loadedCountRef = useRef(PAGE_SIZE);
+  useEffect(() => {
+    loadedCountRef.current = PAGE_SIZE;
+  }, [filter]);
   const baseQuery = useRecordQuery(
     useCallback(
       () => listHistoryPage(store, filter, loadedCountRef.current),

@@ -5,6 +5,9 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import type {Services} from '../Services';
 import {BleStrapSource} from './bluetooth/BleStrapSource';
+import {createNativeReminderScheduler} from './createNativeReminderScheduler';
+import {NativeDateTimePicker} from './NativeDateTimePicker';
+import {nativeFileExporter} from './nativeFileExporter';
 import {nativeHapticFeedback} from './nativeHapticFeedback';
 import {nativeSystemSettings} from './nativeSystemSettings';
 import {nativeTonePlayer} from './nativeTonePlayer';
@@ -19,5 +22,8 @@ export function createNativeServices(): Services {
     tonePlayer: nativeTonePlayer,
     hapticFeedback: nativeHapticFeedback,
     screenWakeLock: {acquire: activateKeepAwake, release: deactivateKeepAwake},
+    reminderScheduler: createNativeReminderScheduler(),
+    fileExporter: nativeFileExporter,
+    DateTimePicker: NativeDateTimePicker,
   };
 }

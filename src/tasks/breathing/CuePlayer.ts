@@ -8,6 +8,14 @@ export type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
 // Cues supplement the screen, so an audio failure must not stop a session.
 function ignoreAudioFailure(): void {}
 
+/** Plays one tone and releases it: iOS replays a loaded tone after an interruption. */
+export function playSampleTone(tonePlayer: TonePlayer, volume: number): void {
+  tonePlayer
+    .loadTone('inhale')
+    .then(tone => tone.play(volume).finally(() => tone.release()))
+    .catch(ignoreAudioFailure);
+}
+
 /** Plays the tone and the vibration of a cue. */
 export class CuePlayer {
   private readonly tones = new Map<Cue, Tone>();

@@ -1,4 +1,4 @@
-import {addLocalDays, type LocalDate} from '../../domain/time/localDate';
+import {getTrailingRange, type LocalDate} from '../../domain/time/localDate';
 import {
   compareTags,
   compareTimesOfDay,
@@ -33,10 +33,7 @@ export async function loadTrends(
   today: LocalDate,
 ): Promise<Trends> {
   async function loadWindow(dayCount: WindowDayCount): Promise<TrendWindow> {
-    const range = {
-      startDate: addLocalDays(today, 1 - dayCount),
-      endDate: today,
-    };
+    const range = getTrailingRange(today, dayCount);
     return summarizeTrendWindow(await listReadingsByDate(store, range), range);
   }
 

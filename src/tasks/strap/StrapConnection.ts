@@ -78,6 +78,11 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
     }
   };
 
+  disconnectStrap(): void {
+    this.closeLink();
+    this.setState({status: 'disconnected'});
+  }
+
   forgetStrap = (): void => {
     this.disconnectStrap();
     this.settingsStore.updateSettings({
@@ -175,11 +180,6 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
         ? {status: 'reconnecting', strap}
         : {status: 'failed', strap, reason},
     );
-  }
-
-  private disconnectStrap(): void {
-    this.closeLink();
-    this.setState({status: 'disconnected'});
   }
 
   private closeLink(): void {

@@ -207,6 +207,18 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(connection.getState().status).toBe('connected');
   });
 
+  it('connects a remembered strap by identifier, without a scan', async () => {
+    connection = createStrapConnection(
+      createBleStrapSource(platform),
+      STRAP.id,
+    );
+    connection.acquireLease({isKeptInBackground: false});
+    await advanceMs(0);
+
+    expect(connection.getState().status).toBe('connected');
+    expect(bleModule.startDeviceScan).not.toHaveBeenCalled();
+  });
+
   it('makes no native call to forget a strap when none is paired', async () => {
     connection.forgetStrap();
     await advanceMs(0);

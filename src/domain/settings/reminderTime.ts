@@ -1,0 +1,41 @@
+import {
+  addLocalDays,
+  parseLocalDate,
+  toLocalDate,
+  type LocalDate,
+} from '../time/localDate';
+
+export const DEFAULT_REMINDER_TIME = '08:00';
+const SCHEDULED_DAY_COUNT = 30;
+
+/** Returns the local time of date as HH:mm. */
+export function toReminderTime(date: Date): string {
+  return [date.getHours(), date.getMinutes()]
+    .map(value => String(value).padStart(2, '0'))
+    .join(':');
+}
+
+/** A reminderTime that DST skips on localDate moves forward by the DST offset. */
+export function getReminderDate(
+  reminderTime: string,
+  localDate: LocalDate,
+): Date {
+  const [hour, minute] = reminderTime.split(':').map(Number);
+  return new Date(parseLocalDate(localDate).setHours(hour, minute));
+}
+
+/** Returns the next SCHEDULED_DAY_COUNT occurrences of reminderTime after nowMs. */
+export function listReminderTimestamps(
+  reminderTime: string,
+  nowMs: number,
+): number[] {
+  const today = toLocalDate(nowMs);
+  const firstDayOffset =
+    getReminderDate(reminderTime, today).getTime() > nowMs ? 0 : 1;
+  return Array.from({length: SCHEDULED_DAY_COUNT}, (_, index) =>
+    getReminderDate(
+      reminderTime,
+      addLocalDays(today, firstDayOffset + index),
+    ).getTime(),
+  );
+}

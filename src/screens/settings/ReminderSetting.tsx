@@ -1,0 +1,77 @@
+import {AppText} from '../../components/AppText';
+import {DateTimeField} from '../../components/controls/DateTimeField';
+import {SwitchRow} from '../../components/controls/SwitchRow';
+import {SystemSettingsButton} from '../../components/controls/SystemSettingsButton';
+import {ErrorNotice} from '../../components/feedback/ErrorNotice';
+import {Card} from '../../components/layout/Card';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useReminder} from '../../contexts/ReminderContext';
+import {useServices} from '../../contexts/ServicesContext';
+import {useSettings} from '../../contexts/SettingsContext';
+import {
+  DEFAULT_REMINDER_TIME,
+  getReminderDate,
+  toReminderTime,
+} from '../../domain/settings/reminderTime';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+
+// The picker needs a Date. Every time of day exists on this one, unlike a DST date.
+const PICKER_DATE = '2024-01-15';
+
+export function ReminderSetting() {
+  const {t} = useLocale();
+  const {reminderScheduler} = useServices();
+  const {
+    settings: {reminderTime},
+    updateSettings,
+  } = useSettings();
+  const {status, renewReminders} = useReminder();
+
+  // The time is stored after a refusal too, so that a later grant takes effect.
+  const toggleAction = useAsyncAction(async (isEnabled: boolean) => {
+    if (isEnabled) {
+      await reminderScheduler.requestPermission();
+    }
+    updateSettings({reminderTime: isEnabled ? DEFAULT_REMINDER_TIME : null});
+  });
+
+  return (
+    <>
+      <Card isCompact>
+        <SwitchRow
+          label={t('reminder.label')}
+          value={reminderTime !== null}
+          onChange={toggleAction.run}
+        />
+        {reminderTime !== null && (
+          <DateTimeField
+            label={t('reminder.time')}
+            mode="time"
+            value={getReminderDate(reminderTime, PICKER_DATE)}
+            onChange={date =>
+              updateSettings({reminderTime: toReminderTime(date)})
+            }
+          />
+        )}
+      </Card>
+      {status === 'permissionDenied' && (
+        <Card role="alert">
+          <AppText variant="label" color="error">
+            {t('reminder.permissionDenied')}
+          </AppText>
+          <SystemSettingsButton page="notifications" />
+        </Card>
+      )}
+      {(toggleAction.status === 'failed' || status === 'failed') && (
+        <ErrorNotice
+          message={t('reminder.failed')}
+          onRetry={
+            toggleAction.status === 'failed'
+              ? toggleAction.retry
+              : renewReminders
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {generatePDF} from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+import {captureRef} from 'react-native-view-shot';
+import {SerialQueue} from '../../utils/SerialQueue';
+import type {FileExporter} from '../FileExporter';
+
+// react-native-share's FileProvider covers the cache directory.
+const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+
+// The iOS converter has no timeout of its own.
+const PDF_TIMEOUT_MS = 60_000;
+
+// A4 in points. Only iOS applies padding; Android uses the CSS page margin.
+const PDF_PAGE_OPTIONS = {
+  width: 595,
+  height: 842,
+  padding: 40,
+  bgColor: '#FFFFFF',
+};
+
+// The Android converter writes its options to logcat, which truncates an entry
+// at about 4 kB. Leading whitespace keeps the report's content out of the log.
+const LOGCAT_PADDING = ' '.repeat(4096);
+
+// The native converters support one call at a time.
+const pdfQueue = new SerialQueue();
+
+async function deletePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
+async function prepareOutputPath(fileName: string): Promise<string> {
+  const path = `${EXPORT_DIRECTORY}/${fileName}`;
+  await mkdir(EXPORT_DIRECTORY);
+  await deletePath(path);
+  return path;
+}
+
+async function convertToPdf(fileName: string, html: string): Promise<string> {
+  const path = await prepareOutputPath(fileName);
+  const {filePath} = await generatePDF({
+    ...PDF_PAGE_OPTIONS,
+    fileName: 'lullbeat',
+    html: LOGCAT_PADDING + html,
+  });
+  await moveFile(filePath, path);
+  return path;
+}
+
+function applyPdfTimeout(conversion: Promise<string>): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () =>
+        reject(
+          new Error(`generatePDF did not settle within ${PDF_TIMEOUT_MS} ms`),
+        ),
+      PDF_TIMEOUT_MS,
+    );
+    conversion.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export const nativeFileExporter: FileExporter = {
+  async writeTextFile(fileName, text) {
+    const path = await prepareOutputPath(fileName);
+    await writeFile(path, text, 'utf8');
+    return path;
+  },
+
+  writePdfFile(fileName, html) {
+    return pdfQueue.enqueue(() =>
+      applyPdfTimeout(convertToPdf(fileName, html)),
+    );
+  },
+
+  captureView(viewRef) {
+    // The default iOS method can return a blank image for a view scrolled off screen.
+    return captureRef(viewRef, {
+      format: 'png',
+      result: 'data-uri',
+      useRenderInContext: true,
+    });
+  },
+
+  async shareFile(path, mimeType) {
+    await Share.open({
+      url: `file://${path}`,
+      type: mimeType,
+      failOnCancel: false,
+    });
+  },
+
+  clearExportCache() {
+    return deletePath(EXPORT_DIRECTORY);
+  },
+};

@@ -1,0 +1,113 @@
+import {extent, mean, sum} from 'simple-statistics';
+import type {TaggedReading} from '../../domain/export/ExportData';
+import {listTags} from '../../domain/records/Annotation';
+import {isReliableReading} from '../../domain/records/Reading';
+import {getSessionKind, type Session} from '../../domain/records/Session';
+import {parseWallClockTime} from '../../domain/time/recordTime';
+import {MISSING_VALUE} from '../../i18n/createFormatters';
+import type {Localization} from '../../i18n/createLocalization';
+import {joinDetails} from '../../i18n/joinDetails';
+import {calculateMean} from '../../utils/calculateMean';
+
+/** Holds plain text; buildReportHtml escapes it. */
+export type ReportTable = {
+  title: string;
+  footnote?: string;
+  headers: string[];
+  rows: string[][];
+};
+
+const METRIC_COLUMNS = [
+  {key: 'rmssd', field: 'rmssdMs'},
+  {key: 'sdnn', field: 'sdnnMs'},
+  {key: 'hrMean', field: 'hrMean'},
+] as const;
+
+export function createSummaryTable(
+  readings: readonly TaggedReading[],
+  {t, formatNumber}: Localization,
+): ReportTable {
+  const reliableReadings = readings.filter(isReliableReading);
+  const rows = METRIC_COLUMNS.map(({key, field}) => {
+    const values = reliableReadings.map(reading => reading[field]);
+    const cells =
+      values.length > 0
+        ? [mean(values), ...extent(values)].map(value => formatNumber(value, 1))
+        : [MISSING_VALUE, MISSING_VALUE, MISSING_VALUE];
+    return [t(`export.columns.${key}`), ...cells];
+  });
+  return {
+    title: t('export.report.summary'),
+    footnote: t('trends.poorExcluded'),
+    headers: [
+      '',
+      t('export.report.mean'),
+      t('export.report.lowest'),
+      t('export.report.highest'),
+    ],
+    rows: readings.length > 0 ? rows : [],
+  };
+}
+
+export function createSessionTable(
+  sessions: readonly Session[],
+  {t, formatBpm, formatMinutes, formatNumber}: Localization,
+): ReportTable {
+  const createRow = (label: string, group: readonly Session[]) => [
+    label,
+    formatNumber(group.length),
+    formatMinutes(sum(group.map(({durationSec}) => durationSec)) / 60),
+    formatBpm(
+      calculateMean(group.flatMap(({meanSwingBpm}) => meanSwingBpm ?? [])),
+      1,
+    ),
+  ];
+  const kinds = [...new Set(sessions.map(getSessionKind))];
+  const rows = kinds.map(kind =>
+    createRow(
+      t(`sessionNames.${kind}`),
+      sessions.filter(session => getSessionKind(session) === kind),
+    ),
+  );
+  return {
+    title: t('history.types.session'),
+    headers: [
+      '',
+      t('history.types.session'),
+      t('summary.duration'),
+      t('summary.meanSwing'),
+    ],
+    rows:
+      rows.length > 1
+        ? [...rows, createRow(t('export.report.total'), sessions)]
+        : rows,
+  };
+}
+
+export function createReadingTable(
+  readings: readonly TaggedReading[],
+  {t, formatDateTime, formatNumber, formatTag}: Localization,
+): ReportTable {
+  return {
+    title: t('history.types.reading'),
+    headers: [
+      t('export.columns.date'),
+      ...METRIC_COLUMNS.map(({key}) => t(`export.columns.${key}`)),
+      t('explanations.quality.title'),
+      t('trends.readiness'),
+      t('export.report.annotation'),
+    ],
+    rows: readings.map(reading => [
+      formatDateTime(parseWallClockTime(reading.startedAt)),
+      ...METRIC_COLUMNS.map(({field}) => formatNumber(reading[field], 1)),
+      joinDetails(
+        formatNumber(reading.qualityScore),
+        t(`qualityGrades.${reading.qualityGrade}`),
+      ),
+      reading.readiness === 'none'
+        ? MISSING_VALUE
+        : t(`readiness.${reading.readiness}.word`),
+      joinDetails(...listTags(reading.tags).map(formatTag), reading.note),
+    ]),
+  };
+}

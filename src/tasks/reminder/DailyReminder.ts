@@ -1,0 +1,52 @@
+import {listReminderTimestamps} from '../../domain/settings/reminderTime';
+import type {
+  ReminderContent,
+  ReminderScheduler,
+} from '../../services/ReminderScheduler';
+import {ObservableState} from '../../utils/ObservableState';
+import {SerialQueue} from '../../utils/SerialQueue';
+
+export type ReminderStatus = 'upToDate' | 'permissionDenied' | 'failed';
+
+/** Schedules single notifications, because a repeating trigger shifts at DST. */
+export class DailyReminder extends ObservableState<ReminderStatus> {
+  private readonly queue = new SerialQueue();
+
+  constructor(private readonly scheduler: ReminderScheduler) {
+    super('upToDate');
+  }
+
+  /** Replaces the scheduled notifications; null cancels them. Never prompts. */
+  async renewReminders(
+    reminderTime: string | null,
+    content: ReminderContent,
+  ): Promise<void> {
+    try {
+      this.setState(
+        await this.queue.enqueue(() =>
+          this.replaceReminders(reminderTime, content),
+        ),
+      );
+    } catch {
+      this.setState('failed');
+    }
+  }
+
+  private async replaceReminders(
+    reminderTime: string | null,
+    content: ReminderContent,
+  ): Promise<ReminderStatus> {
+    await this.scheduler.cancelReminders();
+    if (reminderTime === null) {
+      return 'upToDate';
+    }
+    if (!(await this.scheduler.checkPermission())) {
+      return 'permissionDenied';
+    }
+    await this.scheduler.scheduleReminders(
+      listReminderTimestamps(reminderTime, Date.now()),
+      content,
+    );
+    return 'upToDate';
+  }
+}
