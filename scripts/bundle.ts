@@ -32,6 +32,8 @@ function buildBytecode(platform: string): void {
     [
       '-w',
       '-O',
+      // Both release builds pass this flag, which omits debug information.
+      '-output-source-map',
       '-emit-binary',
       '-out',
       `build/${platform}.hbc`,

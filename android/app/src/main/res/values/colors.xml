@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#133E87</color>
+    <color name="window_background">#FFFFFF</color>
+</resources>
