@@ -12,6 +12,13 @@ import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {TagPicker} from './TagPicker';
 
+// TextInput counts UTF-16 units. Its limit shortens an insertion instead of the
+// note's end; the extra unit admits a surrogate pair as the last character.
+function getMaxInputLength(note: string): number {
+  const remainingLength = MAX_NOTE_LENGTH - getNoteLength(note);
+  return remainingLength > 0 ? note.length + remainingLength + 1 : note.length;
+}
+
 type Props = {
   annotation: Annotation;
   onChange: (annotation: Annotation) => void;
@@ -38,8 +45,7 @@ export function AnnotationForm({annotation: {tags, note}, onChange}: Props) {
         placeholder={t('note.placeholder')}
         multiline
         value={note}
-        // At the limit, typing mid-text would otherwise truncate the note's end.
-        maxLength={length < MAX_NOTE_LENGTH ? undefined : note.length}
+        maxLength={getMaxInputLength(note)}
         onChangeText={text => onChange({tags, note: truncateNote(text)})}
       />
     </Card>

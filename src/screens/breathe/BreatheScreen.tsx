@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/controls/Button';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {Card} from '../../components/layout/Card';
@@ -7,13 +8,14 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import {BUILT_IN_PROTOCOL_IDS} from '../../domain/breathing/protocols';
 import {createProtocolPlan} from '../../domain/breathing/SessionPlan';
+import {joinDetails} from '../../i18n/joinDetails';
 import type {TabScreenProps} from '../../navigation/routes';
 import {SPACING} from '../../theme/metrics';
 import {DurationPicker} from './DurationPicker';
 import {ProtocolCard} from './ProtocolCard';
 
 export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
-  const {t} = useLocale();
+  const {t, formatMinutes} = useLocale();
   const {settings, updateSettings} = useSettings();
 
   function startSession() {
@@ -28,6 +30,14 @@ export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
   return (
     <ScreenLayout
       title={t('tabs.Breathe')}
+      headerRight={
+        <AppText variant="label" color="textSecondary" style={styles.selection}>
+          {joinDetails(
+            t(`sessionNames.${settings.protocolId}`),
+            formatMinutes(settings.sessionDurationMin),
+          )}
+        </AppText>
+      }
       footer={
         <Button label={t('common.start')} icon="play" onPress={startSession} />
       }>
@@ -65,6 +75,7 @@ export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
 }
 
 const styles = StyleSheet.create({
+  selection: {maxWidth: '55%', marginRight: SPACING.md, textAlign: 'right'},
   protocols: {gap: SPACING.sm},
   options: {gap: 0, paddingBottom: SPACING.xs},
 });

@@ -1,6 +1,5 @@
 import {Button} from '../../components/controls/Button';
 import {ErrorNotice} from '../../components/feedback/ErrorNotice';
-import {ExplanationButton} from '../../components/feedback/ExplanationButton';
 import {QueryView} from '../../components/feedback/QueryView';
 import {StatusCard} from '../../components/feedback/StatusCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
@@ -74,7 +73,6 @@ export function ResonanceFinderScreen() {
               title={t('resonance.introTitle')}
               message={t('resonance.intro')}
             />
-            <ExplanationButton terms={['swing']} />
           </>
         )}
       </QueryView>

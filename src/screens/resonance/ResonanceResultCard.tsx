@@ -1,4 +1,5 @@
 import {AppText} from '../../components/AppText';
+import {ExplanationButton} from '../../components/feedback/ExplanationButton';
 import {Icon} from '../../components/Icon';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
@@ -34,6 +35,7 @@ export function ResonanceResultCard({result, isPaceInUse}: Props) {
           <AppText variant="labelBold">{t('resonance.paceInUse')}</AppText>
         </Row>
       )}
+      <ExplanationButton terms={['swing', 'artefacts']} />
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export function SweepPlayer({onCompleted, onStopped}: Props) {
   return (
     <SessionPlayer
       session={session}
-      isCompact
+      extraContentHeight={80}
       onSaved={sessionId =>
         controller.getState().status === 'completed'
           ? onCompleted()

@@ -13,22 +13,28 @@ import {BreathingCircle} from './BreathingCircle';
 
 const MIN_CIRCLE_SIZE = 210;
 const MAX_CIRCLE_SIZE = 300;
+const MIN_LARGE_TEXT_CIRCLE_SIZE = 280;
 // The approximate height of the header, strap panel and controls.
 const RESERVED_HEIGHT = 460;
 
-type Props = {controller: BreathingSessionController; isCompact: boolean};
+type Props = {
+  controller: BreathingSessionController;
+  extraContentHeight: number;
+};
 
 /** The breathing circle, the phase countdown and the remaining time. */
-export function Pacer({controller, isCompact}: Props) {
+export function Pacer({controller, extraContentHeight}: Props) {
   const {t, formatNumber} = useLocale();
   const {height} = useWindowDimensions();
   const clock = useObservableState(controller);
   const {status, position, elapsedMs} = clock;
 
-  const size = isCompact
-    ? MIN_CIRCLE_SIZE
-    : clamp(height - RESERVED_HEIGHT, MIN_CIRCLE_SIZE, MAX_CIRCLE_SIZE);
-  const isFullSize = size === MAX_CIRCLE_SIZE;
+  const size = clamp(
+    height - RESERVED_HEIGHT - extraContentHeight,
+    MIN_CIRCLE_SIZE,
+    MAX_CIRCLE_SIZE,
+  );
+  const hasLargeText = size >= MIN_LARGE_TEXT_CIRCLE_SIZE;
   const phaseLabel = position
     ? t(`phases.${getPhaseCue(position.phase)}`)
     : t('player.getReady');
@@ -46,13 +52,13 @@ export function Pacer({controller, isCompact}: Props) {
     <CenteredContent>
       <BreathingCircle clock={clock} size={size}>
         <AppText
-          variant={isFullSize ? 'heading' : 'bodyBold'}
+          variant={hasLargeText ? 'heading' : 'bodyBold'}
           color="onPrimary"
           allowFontScaling={false}>
           {label}
         </AppText>
         <AppText
-          variant={isFullSize ? 'display' : 'headline'}
+          variant={hasLargeText ? 'display' : 'headline'}
           color="onPrimary"
           allowFontScaling={false}>
           {formatNumber(toCountdownSec(phaseRemainingMs))}

@@ -14,8 +14,8 @@ import {UnsavedSessionView} from './UnsavedSessionView';
 type Props = {
   session: BreathingSession;
   onSaved: (sessionId: string) => void;
-  /** Uses the smallest circle, to leave height for children. */
-  isCompact?: boolean;
+  /** The approximate height of children beyond one CoherencePanel. */
+  extraContentHeight?: number;
   /** Appears below the pacer. */
   children: ReactNode;
 };
@@ -24,7 +24,7 @@ type Props = {
 export function SessionPlayer({
   session,
   onSaved,
-  isCompact = false,
+  extraContentHeight = 0,
   children,
 }: Props) {
   const {t} = useLocale();
@@ -57,7 +57,7 @@ export function SessionPlayer({
           onToggleMute={toggleMute}
         />
       }>
-      <Pacer controller={controller} isCompact={isCompact} />
+      <Pacer controller={controller} extraContentHeight={extraContentHeight} />
       {children}
       {saveStatus === 'inProgress' && <StopGuard session={session} />}
     </ScreenLayout>

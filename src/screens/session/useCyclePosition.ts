@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
 import {
-  cancelAnimation,
   Easing,
   ReduceMotion,
   type SharedValue,
@@ -26,6 +25,7 @@ export function useCyclePosition({
     }
     const {phase, phaseElapsedMs, phaseDurationMs} = position;
     const phaseIndex = PHASES.indexOf(phase);
+    // Setting a plain value cancels the running animation.
     cyclePosition.set(phaseIndex + phaseElapsedMs / phaseDurationMs);
     if (status === 'running') {
       cyclePosition.set(
@@ -41,8 +41,7 @@ export function useCyclePosition({
 
   useEffect(() => {
     synchronizeAnimation();
-    return () => cancelAnimation(cyclePosition);
-  }, [cyclePosition, status, position?.phase, position?.cycleIndex]);
+  }, [status, position?.phase, position?.cycleIndex]);
 
   return cyclePosition;
 }
