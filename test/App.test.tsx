@@ -6,6 +6,7 @@ import {
   renderApp,
 } from './support/renderApp';
 import {openTab, pressButton} from './support/userActions';
+import {InjectedError} from './support/InjectedError';
 
 it('shows the notice only until it is acknowledged', async () => {
   const {services} = await renderApp({settings: {noticeAcked: false}});
@@ -20,7 +21,9 @@ it('shows the notice only until it is acknowledged', async () => {
 describe('a database that fails to open', () => {
   beforeEach(async () => {
     const {services} = await createTestInstall({readings: [{rmssdMs: 61}]});
-    services.openDatabase.mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+    services.openDatabase.mockRejectedValueOnce(
+      new InjectedError('SQLITE_CANTOPEN'),
+    );
     await launchApp(services);
   });
 
@@ -69,7 +72,7 @@ it('offers Retry after a failed query', async () => {
   const {database} = await renderApp({sessions: [{}]});
   jest
     .spyOn(database, 'execute')
-    .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    .mockRejectedValueOnce(new InjectedError('SQLITE_IOERR'));
   await pressButton('History');
   await pressButton('Retry');
 

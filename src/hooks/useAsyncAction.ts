@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {logError} from '../utils/logError';
 
 type ActionState<Failure> =
   {status: 'idle' | 'pending'} | ({status: 'failed'} & Failure);
@@ -26,7 +27,8 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await performAction(...args);
       setState({status: 'idle'});
-    } catch {
+    } catch (error) {
+      logError(error);
       setState({status: 'failed', args});
     } finally {
       isPendingRef.current = false;

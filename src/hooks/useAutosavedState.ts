@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {logError} from '../utils/logError';
 
 /** Holds a value and passes each update to saveValue, whose calls settle in order. */
 export function useAutosavedState<Value>(
@@ -12,7 +13,10 @@ export function useAutosavedState<Value>(
     setValue(nextValue);
     saveValue(nextValue).then(
       () => setHasSaveFailed(false),
-      () => setHasSaveFailed(true),
+      error => {
+        logError(error);
+        setHasSaveFailed(true);
+      },
     );
   }
 

@@ -3,6 +3,7 @@ import {useServices} from '../contexts/ServicesContext';
 import {useSettingsStore} from '../contexts/SettingsContext';
 import {findDraft, type ReadingDraft} from '../storage/draftRepository';
 import {openRecordStore, type RecordStore} from '../storage/RecordStore';
+import {logError} from '../utils/logError';
 
 type LaunchState =
   | {status: 'loading'}
@@ -22,7 +23,8 @@ export function useLaunchState(): LaunchState {
         await settingsStore.loadSettings();
         const store = await openRecordStore(await openDatabase());
         setState({status: 'ready', store, draft: await findDraft(store)});
-      } catch {
+      } catch (error) {
+        logError(error);
         setState({status: 'failed', retry: loadStoredData});
       }
     }
@@ -32,7 +34,7 @@ export function useLaunchState(): LaunchState {
   useEffect(() => {
     // A share target may read its file late, so exports stay until the next
     // launch. A failed deletion is repeated at the launch after that.
-    fileExporter.clearExportCache().catch(() => {});
+    fileExporter.clearExportCache().catch(logError);
   }, [fileExporter]);
 
   return state;

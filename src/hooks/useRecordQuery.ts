@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useRecordStore} from '../contexts/RecordStoreContext';
 import type {RecordStore} from '../storage/RecordStore';
+import {logError} from '../utils/logError';
 
 export type QueryState<Data> =
   | {status: 'loading'}
@@ -29,7 +30,8 @@ export function useRecordQuery<Data>(
       let nextState: QueryState<Data>;
       try {
         nextState = {status: 'loaded', data: await runQuery(store)};
-      } catch {
+      } catch (error) {
+        logError(error);
         nextState = {status: 'failed', retry: refreshState};
       }
       if (runId === latestRunId) {

@@ -1,5 +1,6 @@
 import type {Settings} from '../domain/settings/Settings';
 import type {KeyValueStore} from '../services/KeyValueStore';
+import {logError} from '../utils/logError';
 import {ObservableState} from '../utils/ObservableState';
 import {SerialQueue} from '../utils/SerialQueue';
 
@@ -27,9 +28,10 @@ export class SettingsStore extends ObservableState<SettingsState> {
   /** Applies changes at once. A failed write sets hasWriteFailed. */
   updateSettings = (changes: Partial<Settings>): void => {
     this.applyOverrides({...this.overrides, ...changes});
-    this.writeOverrides(this.overrides).catch(() =>
-      this.setState({...this.getState(), hasWriteFailed: true}),
-    );
+    this.writeOverrides(this.overrides).catch(error => {
+      logError(error);
+      this.setState({...this.getState(), hasWriteFailed: true});
+    });
   };
 
   retryWrite = (): void => this.updateSettings({});

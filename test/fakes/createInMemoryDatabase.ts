@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import {createSqlJsDatabase} from '../../dev/services/createSqlJsDatabase';
 import {openRecordStore} from '../../src/storage/RecordStore';
+import {InjectedError} from '../support/InjectedError';
 
 export async function createInMemoryDatabase() {
   const {Database} = await initSqlJs();
@@ -14,5 +15,5 @@ export async function createInMemoryStore() {
 export function failNextWrite(database) {
   jest
     .spyOn(database, 'executeBatch')
-    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    .mockRejectedValueOnce(new InjectedError('SQLITE_FULL'));
 }

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {advanceSeconds} from '../support/clock';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import {openTab, pressButton, pressControl} from '../support/userActions';
+import {InjectedError} from '../support/InjectedError';
 
 async function openBreathe(settings) {
   const app = await renderApp({settings});
@@ -72,7 +73,9 @@ it('applies a slider adjustment from a screen reader', async () => {
 
 it('offers Retry after a failed settings write', async () => {
   const {services} = await openBreathe();
-  services.keyValueStore.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
+  services.keyValueStore.setItem.mockRejectedValueOnce(
+    new InjectedError('ENOSPC'),
+  );
   await pressControl('radio', /^Box/);
   await pressButton('Retry');
 

@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/userActions';
+import {InjectedError} from '../support/InjectedError';
 
 async function openExport(records = {readings: [{}]}) {
   const {services} = await renderApp(records);
@@ -75,7 +76,7 @@ it('shows progress while the file is written', async () => {
 
 it('offers Retry after a failure', async () => {
   const {fileExporter} = await openExport();
-  fileExporter.writeTextFile.mockRejectedValueOnce(new Error('ENOSPC'));
+  fileExporter.writeTextFile.mockRejectedValueOnce(new InjectedError('ENOSPC'));
   await pressButton('Export CSV');
   await pressButton('Retry');
 

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {AppState} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {appStateEmitter, setFrameInterval, TEST_START_TIME} from './clock';
+import {InjectedError} from './InjectedError';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,11 +13,18 @@ jest.mock(
 setUpTests();
 fc.configureGlobal({seed: 20_270_107, numRuns: 300});
 
+const printWarning = console.warn;
+console.warn = (...args) => {
+  if (!(args[0] instanceof InjectedError)) {
+    printWarning(...args);
+  }
+};
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers({
     now: TEST_START_TIME,
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    doNotFake: ['hrtime', 'nextTick', 'setImmediate', 'queueMicrotask'],
   });
   // Animation frames dominate the run time of a simulated session.
   setFrameInterval(250);

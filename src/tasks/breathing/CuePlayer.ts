@@ -1,22 +1,20 @@
 import {type Cue, CUES} from '../../domain/breathing/Cue';
 import type {HapticFeedback} from '../../services/HapticFeedback';
 import type {Tone, TonePlayer} from '../../services/TonePlayer';
+import {logError} from '../../utils/logError';
 
 /** A toneVolume of 0 plays no tone. */
 export type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
-
-// Cues supplement the screen, so an audio failure must not stop a session.
-function ignoreAudioFailure(): void {}
 
 /** Plays one tone and releases it: iOS replays a loaded tone after an interruption. */
 export function playSampleTone(tonePlayer: TonePlayer, volume: number): void {
   tonePlayer
     .loadTone('inhale')
     .then(tone => tone.play(volume).finally(() => tone.release()))
-    .catch(ignoreAudioFailure);
+    .catch(logError);
 }
 
-/** Plays the tone and the vibration of a cue. */
+/** Plays the tone and the vibration of a cue. An audio failure never stops a session. */
 export class CuePlayer {
   private readonly tones = new Map<Cue, Tone>();
   private completionPlayback: Promise<void> = Promise.resolve();
@@ -28,15 +26,16 @@ export class CuePlayer {
   ) {}
 
   loadTones(): void {
+    this.isDisposed = false;
     for (const cue of CUES) {
-      this.loadTone(cue).catch(ignoreAudioFailure);
+      this.loadTone(cue).catch(logError);
     }
   }
 
   playCue(cue: Cue, {toneVolume, isVibrationEnabled}: CueOptions): void {
     const tone = this.tones.get(cue);
     if (tone && toneVolume > 0) {
-      const playback = tone.play(toneVolume).catch(ignoreAudioFailure);
+      const playback = tone.play(toneVolume).catch(logError);
       if (cue === 'completion') {
         this.completionPlayback = playback;
       }

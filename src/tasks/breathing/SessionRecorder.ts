@@ -4,6 +4,7 @@ import {createSession} from '../../domain/records/createSession';
 import {evaluateSweep} from '../../domain/training/resonance';
 import type {RecordStore} from '../../storage/RecordStore';
 import type {Unsubscribe} from '../../utils/Emitter';
+import {logError} from '../../utils/logError';
 import {ObservableState} from '../../utils/ObservableState';
 import {saveSession} from '../records/saveSession';
 import type {BreathingSessionController} from './BreathingSessionController';
@@ -43,7 +44,7 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
   saveCheckpoint(): void {
     if (this.getState() === 'inProgress' && this.hasMinimumDuration()) {
       // saveFinishedSession repeats this write and reports its failure.
-      this.writeRecord().catch(() => {});
+      this.writeRecord().catch(logError);
     }
   }
 
@@ -55,7 +56,10 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
     this.setState('saving');
     this.writeRecord().then(
       () => this.setState('saved'),
-      () => this.setState('failed'),
+      error => {
+        logError(error);
+        this.setState('failed');
+      },
     );
   };
 

@@ -3,6 +3,7 @@ import type {
   ReminderContent,
   ReminderScheduler,
 } from '../../services/ReminderScheduler';
+import {logError} from '../../utils/logError';
 import {ObservableState} from '../../utils/ObservableState';
 import {SerialQueue} from '../../utils/SerialQueue';
 
@@ -27,7 +28,8 @@ export class DailyReminder extends ObservableState<ReminderStatus> {
           this.replaceReminders(reminderTime, content),
         ),
       );
-    } catch {
+    } catch (error) {
+      logError(error);
       this.setState('failed');
     }
   }

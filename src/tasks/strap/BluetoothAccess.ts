@@ -1,5 +1,6 @@
 import type {AdapterState, StrapSource} from '../../services/StrapSource';
 import type {Unsubscribe} from '../../utils/Emitter';
+import {logError} from '../../utils/logError';
 import {ObservableState} from '../../utils/ObservableState';
 
 export type BluetoothStatus = 'unknown' | 'permissionDenied' | AdapterState;
@@ -37,7 +38,8 @@ export class BluetoothAccess extends ObservableState<BluetoothStatus> {
       return;
     }
     this.isPermissionPending = true;
-    const isGranted = await getPermission().catch(() => false);
+    // A rejected call counts as a denial.
+    const isGranted = await getPermission().catch(logError);
     this.isPermissionPending = false;
     if (isGranted) {
       this.stopWatchingAdapter = this.source.watchAdapterState(state =>

@@ -4,6 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {advanceSeconds, setFrameInterval} from '../../support/clock';
 import {renderApp} from '../../support/renderApp';
 import {openTab, pressButton, startBreathing} from '../../support/userActions';
+import {InjectedError} from '../../support/InjectedError';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -146,7 +147,7 @@ describe('cues', () => {
 
   it('keeps running when a tone fails to load', async () => {
     const {services} = await renderApp();
-    services.tonePlayer.loadTone.mockRejectedValue(new Error('ENOENT'));
+    services.tonePlayer.loadTone.mockRejectedValue(new InjectedError('ENOENT'));
     await startBreathing();
     await advanceSeconds(5);
 
