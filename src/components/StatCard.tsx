@@ -48,9 +48,9 @@ export function StatRow({children}: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  cell: {flexGrow: 1},
+  cell: {flexGrow: 1, flexDirection: 'row'},
   card: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,

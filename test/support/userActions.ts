@@ -64,6 +64,6 @@ export async function completeReading() {
 export async function startSweep() {
   await openTab('Training');
   await pressButton(/^Resonance Finder/);
-  await pressButton('Start');
+  await pressButton(/^(Start|Run again)$/);
   await advanceSeconds(FIRST_PACKET_DELAY_SEC + 3);
 }

@@ -21,7 +21,7 @@ export function DurationPicker({durationMin, onChange}: Props) {
       step={1}
       onChange={onChange}
       renderValue={displayedMin => (
-        <Row>
+        <Row aria-live="polite">
           <IconButton
             icon="minus"
             label={t('breathe.decreaseDuration')}
@@ -29,9 +29,7 @@ export function DurationPicker({durationMin, onChange}: Props) {
             isDisabled={durationMin <= MIN_SESSION_DURATION_MIN}
             onPress={() => onChange(durationMin - 1)}
           />
-          <AppText variant="bodyBold" aria-live="polite">
-            {formatMinutes(displayedMin)}
-          </AppText>
+          <AppText variant="bodyBold">{formatMinutes(displayedMin)}</AppText>
           <IconButton
             icon="plus"
             label={t('breathe.increaseDuration')}
