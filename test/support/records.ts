@@ -66,6 +66,12 @@ export async function seedReadings(store, readingOptions) {
   return readings;
 }
 
+export async function seedSessions(store, sessionOptions) {
+  for (const options of sessionOptions) {
+    await saveSession(store, buildSession(options));
+  }
+}
+
 /** Returns reading options for consecutive days that end yesterday. */
 export function createDailyReadings(rmssdValuesMs) {
   return rmssdValuesMs.map((rmssdMs, index) => ({

@@ -3,10 +3,9 @@ import {FAKE_STRAP} from '../../dev/strap/FakeStrapSource';
 import {App} from '../../src/App';
 import {openRecordStore} from '../../src/storage/RecordStore';
 import {SETTINGS_KEY} from '../../src/storage/SettingsStore';
-import {saveSession} from '../../src/tasks/records/saveSession';
 import {createTestServices} from '../fakes/createTestServices';
 import {advanceSeconds} from './clock';
-import {buildSession, seedReadings} from './records';
+import {seedReadings, seedSessions} from './records';
 
 const PAIRED_SETTINGS = {
   pairedSensorId: FAKE_STRAP.id,
@@ -36,9 +35,7 @@ export async function createTestInstall({
   const database = await services.openDatabase();
   const store = await openRecordStore(database);
   await seedReadings(store, readings);
-  for (const options of sessions) {
-    await saveSession(store, buildSession(options));
-  }
+  await seedSessions(store, sessions);
   return {services, database, store, strap: services.strapSource};
 }
 

@@ -1,11 +1,8 @@
-import {useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useCallback, useRef, useState} from 'react';
+import type {View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {DateLineChart} from '../../components/charts/DateLineChart';
-import {Button} from '../../components/controls/Button';
 import {DateRangePicker} from '../../components/controls/DateRangePicker';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
-import {ErrorNotice} from '../../components/feedback/ErrorNotice';
 import {QueryView} from '../../components/feedback/QueryView';
 import {StatusCard} from '../../components/feedback/StatusCard';
 import {Card} from '../../components/layout/Card';
@@ -15,50 +12,32 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {
   EXPORT_FORMATS,
   type ExportFormat,
-  hasExportableRecords,
 } from '../../domain/export/ExportData';
 import type {DateRange} from '../../domain/time/localDate';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {loadExportData} from '../../tasks/export/loadExportData';
-import {LIGHT_COLORS} from '../../theme/colors';
-import {useFileExport} from './useFileExport';
+import {loadExportPreview} from '../../tasks/export/loadExportPreview';
+import {ExportButton} from './ExportButton';
+import {ReportChartCard} from './ReportChartCard';
 
 export function ExportScreen() {
   const {t, formatNumber} = useLocale();
+  const chartRef = useRef<View>(null);
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [selectedRange, setSelectedRange] = useState<DateRange | null>(null);
   const query = useRecordQuery(
-    useCallback(store => loadExportData(store, selectedRange), [selectedRange]),
+    useCallback(
+      store => loadExportPreview(store, format, selectedRange),
+      [format, selectedRange],
+    ),
   );
-  const exportableData =
-    query.status === 'loaded' && hasExportableRecords(query.data, format)
-      ? query.data
-      : null;
-  const {chart, chartRef, exportAction} = useFileExport(exportableData, format);
-  const isPending = exportAction.status === 'pending';
 
   return (
     <ScreenLayout
       title={t('export.title')}
       backButton="back"
       footer={
-        exportAction.status === 'failed' && exportableData ? (
-          <ErrorNotice
-            message={t('export.failed')}
-            onRetry={exportAction.retry}
-          />
-        ) : (
-          <Button
-            label={
-              isPending
-                ? t('export.preparing')
-                : t('export.action', {format: t(`export.formats.${format}`)})
-            }
-            icon="export-variant"
-            isBusy={isPending}
-            isDisabled={!exportableData}
-            onPress={exportAction.run}
-          />
+        query.status === 'loaded' && (
+          <ExportButton preview={query.data} chartRef={chartRef} />
         )
       }>
       <Card title={t('export.format')}>
@@ -74,19 +53,19 @@ export function ExportScreen() {
         </AppText>
       </Card>
       <QueryView query={query}>
-        {({range, readings, sessions}) => (
+        {({range, readingCount, sessionCount, isExportable, chart}) => (
           <>
             <DateRangePicker range={range} onChange={setSelectedRange} />
-            {exportableData ? (
+            {isExportable ? (
               <StatRow>
                 <StatCard
                   label={t('history.types.reading')}
-                  value={formatNumber(readings.length)}
+                  value={formatNumber(readingCount)}
                 />
                 {format === 'pdf' && (
                   <StatCard
                     label={t('history.types.session')}
-                    value={formatNumber(sessions.length)}
+                    value={formatNumber(sessionCount)}
                   />
                 )}
               </StatRow>
@@ -97,24 +76,10 @@ export function ExportScreen() {
                 message={t('export.emptyRangeHint')}
               />
             )}
+            {chart && <ReportChartCard chart={chart} captureRef={chartRef} />}
           </>
         )}
       </QueryView>
-      {chart && (
-        <Card title={chart.title}>
-          <View ref={chartRef} collapsable={false} style={styles.chart}>
-            <DateLineChart
-              {...chart}
-              formatValue={formatNumber}
-              colors={LIGHT_COLORS}
-            />
-          </View>
-        </Card>
-      )}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: {backgroundColor: LIGHT_COLORS.surface},
-});

@@ -1,34 +1,65 @@
-import type {ExportData, ExportFormat} from '../../domain/export/ExportData';
+import type {ExportFormat, TaggedReading} from '../../domain/export/ExportData';
+import type {DateRange} from '../../domain/time/localDate';
 import type {Localization} from '../../i18n/createLocalization';
 import type {FileExporter} from '../../services/FileExporter';
+import {listTagsByRecord} from '../../storage/annotationRepository';
+import {listReadingsByDate} from '../../storage/readingRepository';
+import type {RecordStore} from '../../storage/RecordStore';
+import {listSessionsByDate} from '../../storage/sessionRepository';
 import {buildCsv} from './buildCsv';
 import {buildReportHtml, type ChartImage} from './buildReportHtml';
 
-function getFileName({range}: ExportData, format: ExportFormat): string {
-  return `lullbeat_${range.startDate}_${range.endDate}.${format}`;
+type ExportRequest = {
+  store: RecordStore;
+  fileExporter: FileExporter;
+  localization: Localization;
+  range: DateRange;
+};
+
+function getFileName(
+  {startDate, endDate}: DateRange,
+  format: ExportFormat,
+): string {
+  return `lullbeat_${startDate}_${endDate}.${format}`;
 }
 
-export async function exportCsv(
-  fileExporter: FileExporter,
-  data: ExportData,
-  localization: Localization,
-): Promise<void> {
-  const path = await fileExporter.writeTextFile(
-    getFileName(data, 'csv'),
-    buildCsv(data.readings, localization),
+async function listTaggedReadings(
+  store: RecordStore,
+  range: DateRange,
+): Promise<TaggedReading[]> {
+  const readings = await listReadingsByDate(store, range);
+  const tagsByRecordId = await listTagsByRecord(
+    store,
+    readings.map(({id}) => id),
   );
+  return readings.map(reading => ({
+    ...reading,
+    tags: tagsByRecordId.get(reading.id) ?? {},
+  }));
+}
+
+export async function exportCsv({
+  store,
+  fileExporter,
+  localization,
+  range,
+}: ExportRequest): Promise<void> {
+  const csv = buildCsv(await listTaggedReadings(store, range), localization);
+  const path = await fileExporter.writeTextFile(getFileName(range, 'csv'), csv);
   await fileExporter.shareFile(path, 'text/csv');
 }
 
 export async function exportPdf(
-  fileExporter: FileExporter,
-  data: ExportData,
-  localization: Localization,
+  {store, fileExporter, localization, range}: ExportRequest,
   chartImage: ChartImage | null,
 ): Promise<void> {
-  const path = await fileExporter.writePdfFile(
-    getFileName(data, 'pdf'),
-    buildReportHtml(data, chartImage, localization),
+  const readings = await listTaggedReadings(store, range);
+  const sessions = await listSessionsByDate(store, range);
+  const html = buildReportHtml(
+    {range, readings, sessions},
+    chartImage,
+    localization,
   );
+  const path = await fileExporter.writePdfFile(getFileName(range, 'pdf'), html);
   await fileExporter.shareFile(path, 'application/pdf');
 }

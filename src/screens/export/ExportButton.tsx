@@ -1,0 +1,56 @@
+import type {RefObject} from 'react';
+import type {View} from 'react-native';
+import {Button} from '../../components/controls/Button';
+import {ErrorNotice} from '../../components/feedback/ErrorNotice';
+import {useLocale} from '../../contexts/LocaleContext';
+import {useRecordStore} from '../../contexts/RecordStoreContext';
+import {useServices} from '../../contexts/ServicesContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {exportCsv, exportPdf} from '../../tasks/export/exportFiles';
+import type {ExportPreview} from '../../tasks/export/loadExportPreview';
+import {getChartTitle} from './ReportChartCard';
+
+type Props = {preview: ExportPreview; chartRef: RefObject<View | null>};
+
+export function ExportButton({
+  preview: {format, range, chart, isExportable},
+  chartRef,
+}: Props) {
+  const localization = useLocale();
+  const {t} = localization;
+  const {fileExporter} = useServices();
+  const store = useRecordStore();
+
+  const exportAction = useAsyncAction(async () => {
+    const request = {store, fileExporter, localization, range};
+    if (format === 'csv') {
+      await exportCsv(request);
+    } else {
+      const chartImage = chart && {
+        title: getChartTitle(chart, localization),
+        dataUri: await fileExporter.captureView(chartRef),
+      };
+      await exportPdf(request, chartImage);
+    }
+  });
+
+  if (exportAction.status === 'failed' && isExportable) {
+    return (
+      <ErrorNotice message={t('export.failed')} onRetry={exportAction.retry} />
+    );
+  }
+  const isPending = exportAction.status === 'pending';
+  return (
+    <Button
+      label={
+        isPending
+          ? t('export.preparing')
+          : t('export.action', {format: t(`export.formats.${format}`)})
+      }
+      icon="export-variant"
+      isBusy={isPending}
+      isDisabled={!isExportable}
+      onPress={exportAction.run}
+    />
+  );
+}
