@@ -16,23 +16,24 @@ export function createFormatters(locale: string, t: TFunction) {
         maximumFractionDigits: digits,
       }),
   );
-  const dateFormat = new Intl.DateTimeFormat(locale, {
+
+  // An Intl.DateTimeFormat keeps the time zone of its construction. Formatting
+  // a date's local fields as UTC stays correct when the device's zone changes.
+  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+    const dateFormat = new Intl.DateTimeFormat(locale, {
+      ...options,
+      timeZone: 'UTC',
+    });
+    return (date: Date): string =>
+      dateFormat.format(date.getTime() - date.getTimezoneOffset() * 60_000);
+  }
+
+  const formatDate = createDateFormatter({
     year: 'numeric',
     month: 'short',
     day: 'numeric',
   });
-  const monthDayFormat = new Intl.DateTimeFormat(locale, {
-    month: 'short',
-    day: 'numeric',
-  });
-  const monthYearFormat = new Intl.DateTimeFormat(locale, {
-    year: 'numeric',
-    month: 'short',
-  });
-  const timeFormat = new Intl.DateTimeFormat(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  const formatTime = createDateFormatter({hour: 'numeric', minute: '2-digit'});
 
   function formatNumber(value: number, digits: FractionDigits = 0): string {
     return numberFormats[digits].format(value);
@@ -63,12 +64,11 @@ export function createFormatters(locale: string, t: TFunction) {
     formatMinutes: createUnitFormatter('minutes'),
     formatPercent: createUnitFormatter('percent'),
     formatPace: createUnitFormatter('pace', 1),
-    formatDate: (date: Date) => dateFormat.format(date),
-    formatMonthDay: (date: Date) => monthDayFormat.format(date),
-    formatMonthYear: (date: Date) => monthYearFormat.format(date),
-    formatTime: (date: Date) => timeFormat.format(date),
-    formatDateTime: (date: Date) =>
-      `${dateFormat.format(date)}, ${timeFormat.format(date)}`,
+    formatDate,
+    formatTime,
+    formatDateTime: (date: Date) => `${formatDate(date)}, ${formatTime(date)}`,
+    formatMonthDay: createDateFormatter({month: 'short', day: 'numeric'}),
+    formatMonthYear: createDateFormatter({year: 'numeric', month: 'short'}),
     formatTag: ({kind, value}: Tag): string =>
       t('tags.label', {
         kind: t(`tags.kinds.${kind}`),
