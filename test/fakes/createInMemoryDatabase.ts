@@ -3,9 +3,9 @@ import {createSqlJsDatabase} from '../../dev/services/createSqlJsDatabase';
 import {openRecordStore} from '../../src/storage/RecordStore';
 import {InjectedError} from '../support/InjectedError';
 
-export async function createInMemoryDatabase() {
+export async function createInMemoryDatabase(initialSql = '') {
   const {Database} = await initSqlJs();
-  return createSqlJsDatabase(new Database());
+  return createSqlJsDatabase(new Database().run(initialSql));
 }
 
 export async function createInMemoryStore() {
