@@ -21,6 +21,7 @@ const workletsPlugin = {
 
 export default defineConfig({
   root: 'dev',
+  server: {port: 5183},
   plugins: [workletsPlugin],
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
