@@ -9,21 +9,23 @@ import {BEAT_PLOT_HEIGHT, BeatPlot, type BeatPoint} from './BeatPlot';
 import {ChartFrame} from './ChartFrame';
 import {getAxisDomain} from './getAxisDomain';
 
-const LIVE_WINDOW_SEC = 60;
+const LIVE_WINDOW_MS = 60_000;
 
 type Props = {
   /** 'rr' is the tachogram. */
   metric: 'rr' | 'heartRate';
   rrClean: readonly number[];
+  /** Sets the time axis, which correction would shorten. Defaults to rrClean. */
+  rrRaw?: readonly number[];
   artefactIndexes?: readonly number[];
   gapIndexes?: readonly number[];
-  /** Shows the last LIVE_WINDOW_SEC instead of the whole series. */
+  /** Shows the last LIVE_WINDOW_MS instead of the whole series. */
   isLive?: boolean;
 };
 
 // The last beat is at the right edge; beats older than windowMs are omitted.
 function createBeatPoints(
-  {metric, rrClean, artefactIndexes, gapIndexes}: Props,
+  {metric, rrClean, rrRaw = rrClean, artefactIndexes, gapIndexes}: Props,
   windowMs: number,
 ): BeatPoint[] {
   const artefactIndexSet = new Set(artefactIndexes);
@@ -42,7 +44,7 @@ function createBeatPoints(
       isCorrected: artefactIndexSet.has(index),
       isAfterGap: gapIndexSet.has(index),
     });
-    ageMs += rrMs;
+    ageMs += rrRaw[index];
   }
   return points.reverse();
 }
@@ -64,10 +66,10 @@ function BeatChartView(props: Props) {
           axisStep: 5,
         };
 
-  const windowSec = props.isLive
-    ? LIVE_WINDOW_SEC
-    : sum(props.rrClean.slice(1)) / 1000;
-  const points = createBeatPoints(props, windowSec * 1000);
+  const seriesMs = sum((props.rrRaw ?? props.rrClean).slice(1));
+  const windowMs = props.isLive ? LIVE_WINDOW_MS : seriesMs;
+  const windowSec = windowMs / 1000;
+  const points = createBeatPoints(props, windowMs);
   const hasLine = points.length >= 2;
   const [min, max] = hasLine ? extent(points.map(({value}) => value)) : [0, 0];
   const summary = hasLine

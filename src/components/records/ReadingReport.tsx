@@ -75,6 +75,7 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
       <BeatChart
         metric="rr"
         rrClean={reading.rrClean}
+        rrRaw={reading.rrRaw}
         artefactIndexes={reading.artefactIndexes}
         gapIndexes={reading.gapIndexes}
       />

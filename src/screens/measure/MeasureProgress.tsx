@@ -62,6 +62,7 @@ export function MeasureProgress({state, options}: Props) {
         metric="rr"
         isLive
         rrClean={rrClean}
+        rrRaw={rrRaw}
         artefactIndexes={artefactIndexes}
         gapIndexes={gapIndexes}
       />
