@@ -7,7 +7,7 @@ const NOTIFICATION_INTERVAL_MS = 1000;
 const HEART_RATE_SMOOTHING_FACTOR = 0.3;
 
 /** offsetMs counts from the start of the stream. */
-export type TimedPacket = {offsetMs: number; bytes: Uint8Array};
+type TimedPacket = {offsetMs: number; bytes: Uint8Array};
 
 export type PacketStream = IterableIterator<TimedPacket>;
 

@@ -2,7 +2,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {TEXT_VARIANTS, type TextVariant} from '../theme/metrics';
 
-export type TextColorName =
+type TextColorName =
   'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'error';
 
 type Props = TextProps & {

@@ -17,7 +17,7 @@ import {
 export const MIN_SESSION_DURATION_MIN = 1;
 export const MAX_SESSION_DURATION_MIN = 30;
 
-export type SessionBlock = {protocol: Protocol; durationMs: number};
+type SessionBlock = {protocol: Protocol; durationMs: number};
 
 /** What a session will pace. Only a resonance sweep has several blocks. */
 export type SessionPlan = Pick<Session, 'mode' | 'protocolId' | 'paceBpm'> & {

@@ -14,10 +14,3 @@ export type ExportData = {
 
 export const EXPORT_FORMATS = ['csv', 'pdf'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
-
-export function hasExportableRecords(
-  {readings, sessions}: ExportData,
-  format: ExportFormat,
-): boolean {
-  return readings.length > 0 || (format === 'pdf' && sessions.length > 0);
-}

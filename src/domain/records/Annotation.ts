@@ -3,7 +3,7 @@ export type RecordType = 'reading' | 'session';
 export type RecordReference = {recordType: RecordType; recordId: string};
 
 export const TAG_KINDS = ['sleep', 'alcohol', 'training', 'stress'] as const;
-export type TagKind = (typeof TAG_KINDS)[number];
+type TagKind = (typeof TAG_KINDS)[number];
 
 export const TAG_VALUES = {
   sleep: ['1', '2', '3', '4', '5'],
@@ -11,7 +11,7 @@ export const TAG_VALUES = {
   training: ['none', 'light', 'hard'],
   stress: ['1', '2', '3', '4', '5'],
 } as const;
-export type TagValue = (typeof TAG_VALUES)[TagKind][number];
+type TagValue = (typeof TAG_VALUES)[TagKind][number];
 
 /** Whether the values of kind are the numbers 1 to 5. */
 export function isScaleKind(kind: TagKind): kind is 'sleep' | 'stress' {

@@ -1,5 +1,5 @@
 /** One Heart Rate Measurement (0x2A37) notification. */
-export type HeartRateMeasurement = {
+type HeartRateMeasurement = {
   /** Smoothed by the strap; 0 without skin contact. */
   heartRateBpm: number;
   /** Oldest first, rounded to whole ms. */

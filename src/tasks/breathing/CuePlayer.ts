@@ -4,7 +4,7 @@ import type {Tone, TonePlayer} from '../../services/TonePlayer';
 import {logError} from '../../utils/logError';
 
 /** A toneVolume of 0 plays no tone. */
-export type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
+type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
 
 /** Plays one tone and releases it: iOS replays a loaded tone after an interruption. */
 export function playSampleTone(tonePlayer: TonePlayer, volume: number): void {

@@ -25,7 +25,7 @@ export type ActiveReadingState = Pick<Reading, 'rrRaw' | 'gapIndexes'> & {
   recordingRemainingSec: number;
 };
 
-export type ReadingFailureReason =
+type ReadingFailureReason =
   'noSignal' | 'signalLost' | 'unusableSignal' | 'backgrounded';
 
 /** Every status except 'active' is terminal. 'interrupted' holds a shortened reading. */

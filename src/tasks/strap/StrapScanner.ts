@@ -18,7 +18,7 @@ const UNKNOWN_RSSI_DBM = -127;
 
 export type ScanStatus = 'scanning' | 'noneFound' | ScanFailureReason;
 
-export type DiscoveredStrap = Strap & {
+type DiscoveredStrap = Strap & {
   /** The sort key. It is never updated, so rows keep their relative order. */
   firstRssiDbm: number;
   signalLevel: SignalLevel;

@@ -2,7 +2,7 @@ import {parseHeartRateMeasurement} from '../../domain/strap/parseHeartRateMeasur
 import {Emitter} from '../../utils/Emitter';
 import {ObservableState} from '../../utils/ObservableState';
 
-export const RR_TIMEOUT_MS = 5000;
+const RR_TIMEOUT_MS = 5000;
 
 /**
  * 'pending': no RR interval since connecting, or no link.
