@@ -46,13 +46,11 @@ test('analyzes an RR file from the dev panel', async ({page, preview}) => {
   await page.setViewportSize({width: 1100, height: 900});
   await preview.openApp();
   await pairStrap(preview);
-  await page
-    .getByLabel('Replay RR file')
-    .setInputFiles({
-      name: 'rr.txt',
-      mimeType: 'text/plain',
-      buffer: Buffer.from('800\r\n850\r\n'.repeat(200)),
-    });
+  await page.getByLabel('Replay RR file').setInputFiles({
+    name: 'rr.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('800\r\n850\r\n'.repeat(200)),
+  });
   await recordOneMinute(preview);
 
   await expect(page.getByLabel('RMSSD, 50 ms')).toBeVisible();
@@ -73,6 +71,17 @@ test('downloads a CSV file with one row per reading', async ({
   expect(
     readFileSync(await download.path(), 'utf8').match(/^2027-/gm),
   ).toHaveLength(6);
+});
+
+test('loads older records as History scrolls', async ({page, preview}) => {
+  await preview.openApp('?historyDayCount=3650');
+  await preview.pressButton('History');
+  await page.getByTestId('history-list').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    expect(await page.getByText(/^Oct \d+, 2026/).count()).toBeGreaterThan(0);
+  }).toPass({intervals: [200], timeout: 60_000});
 });
 
 test('draws the three trend charts', async ({page, preview}) => {

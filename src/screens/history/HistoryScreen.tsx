@@ -51,6 +51,8 @@ export function HistoryScreen({navigation}: StackScreenProps<'History'>) {
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         onEndReached={() => nextPageAction.run()}
+        // In viewport heights. The default is 2 px, at which scrolling stalls.
+        onEndReachedThreshold={2}
         contentContainerStyle={screenStyles.content}
         ListHeaderComponent={
           <HistoryFilters filter={filter} onChange={setFilter} />
