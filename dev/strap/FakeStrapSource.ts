@@ -73,7 +73,7 @@ export class FakeStrapSource
       this.connectionListener = listener;
       this.startPacketStream();
       listener.onConnect();
-      listener.onBatteryLevel(BATTERY_PERCENT);
+      this.connectionListener?.onBatteryLevel(BATTERY_PERCENT);
     });
     const timeoutTimer = setTimeout(() => {
       endAttempt();

@@ -21,7 +21,11 @@ export function CoherenceLivePlayer({paceBpm, onSaved}: Props) {
     createPacedPlan('free', paceBpm, MAX_SESSION_DURATION_MIN),
   );
   return (
-    <SessionPlayer session={session} extraContentHeight={200} onSaved={onSaved}>
+    <SessionPlayer
+      session={session}
+      isStrapUsed
+      extraContentHeight={200}
+      onSaved={onSaved}>
       <CoherencePanel swingTracker={session.swingTracker} />
       <HeartRateCurve swingTracker={session.swingTracker} />
     </SessionPlayer>

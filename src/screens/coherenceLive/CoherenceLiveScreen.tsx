@@ -23,7 +23,7 @@ export function CoherenceLiveScreen({
   const trainingQuery = useRecordQuery(getTrainingState);
   const [selectedPaceBpm, setSelectedPaceBpm] = useState<number | null>(null);
   const [isStarted, setIsStarted] = useState(false);
-  useStrapLease({isKeptInBackground: isStarted});
+  useStrapLease();
 
   const resonancePaceBpm =
     trainingQuery.status === 'loaded'

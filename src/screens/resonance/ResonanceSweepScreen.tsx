@@ -15,7 +15,7 @@ export function ResonanceSweepScreen({
   const strapStatus = useStrapStatus();
   const isReceiving = strapStatus === 'receiving';
   const [isStarted, setIsStarted] = useState(isReceiving);
-  useStrapLease({isKeptInBackground: isStarted});
+  useStrapLease();
 
   useEffect(() => {
     if (isReceiving) {

@@ -40,6 +40,7 @@ export function SweepPlayer({onCompleted, onStopped}: Props) {
   return (
     <SessionPlayer
       session={session}
+      isStrapUsed
       extraContentHeight={80}
       onSaved={sessionId =>
         controller.getState().status === 'completed'

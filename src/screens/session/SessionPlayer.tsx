@@ -6,6 +6,7 @@ import {getSessionKind} from '../../domain/records/Session';
 import type {BreathingSession} from '../../hooks/useBreathingSession';
 import {useObservableState} from '../../hooks/useObservableState';
 import {useSessionCues} from '../../hooks/useSessionCues';
+import {useStrapLease} from '../../hooks/useStrapLease';
 import {Pacer} from './Pacer';
 import {SessionControls} from './SessionControls';
 import {StopGuard} from './StopGuard';
@@ -14,6 +15,8 @@ import {UnsavedSessionView} from './UnsavedSessionView';
 type Props = {
   session: BreathingSession;
   onSaved: (sessionId: string) => void;
+  /** Keeps the paired strap connected for as long as the session lasts. */
+  isStrapUsed: boolean;
   /** The approximate height of children beyond one CoherencePanel. */
   extraContentHeight?: number;
   /** Appears below the pacer. */
@@ -24,6 +27,7 @@ type Props = {
 export function SessionPlayer({
   session,
   onSaved,
+  isStrapUsed,
   extraContentHeight = 0,
   children,
 }: Props) {
@@ -32,6 +36,10 @@ export function SessionPlayer({
   const {isMuted, toggleMute} = useSessionCues(controller);
   const saveStatus = useObservableState(recorder);
   const title = t(`sessionNames.${getSessionKind(controller.plan)}`);
+  useStrapLease({
+    isActive: isStrapUsed && saveStatus === 'inProgress',
+    isKeptInBackground: true,
+  });
 
   const handleSaved = useEffectEvent(() => onSaved(recorder.sessionId));
   useEffect(() => {

@@ -4,7 +4,6 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import {useBreathingSession} from '../../hooks/useBreathingSession';
-import {useStrapLease} from '../../hooks/useStrapLease';
 import type {StackScreenProps} from '../../navigation/routes';
 import {CoherencePanel} from './CoherencePanel';
 import {SessionPlayer} from './SessionPlayer';
@@ -22,11 +21,11 @@ export function SessionPlayerScreen({
   const [isStrapUsed, setIsStrapUsed] = useState(
     connection.getState().status === 'connected',
   );
-  useStrapLease({isActive: isStrapUsed, isKeptInBackground: true});
 
   return (
     <SessionPlayer
       session={session}
+      isStrapUsed={isStrapUsed}
       onSaved={sessionId => navigation.replace('SessionSummary', {sessionId})}>
       {isStrapUsed && <CoherencePanel swingTracker={session.swingTracker} />}
       {!isStrapUsed && pairedSensorId !== null && (

@@ -159,6 +159,10 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
         pairedStrapName: strap.name,
       });
     }
+    if (this.isInBackground && !this.isStrapNeeded()) {
+      this.disconnectStrap();
+      return;
+    }
     this.signal.handleConnect();
     this.setState({status: 'connected', strap, batteryPercent: null});
   }

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {advanceSeconds} from '../../support/clock';
+import {advanceSeconds, setAppState} from '../../support/clock';
 import {createRepeatingScenario} from '../../support/createRepeatingScenario';
 import {createTestInstall, launchApp, renderApp} from '../../support/renderApp';
 import {
@@ -72,4 +72,19 @@ it('shows the mean swing in the summary', async () => {
   await advanceSeconds(60);
 
   expect(screen.getByLabelText('Mean swing, 6 bpm')).toBeOnTheScreen();
+});
+
+it('keeps the link in the background during a session', async () => {
+  const {strap} = await startSessionWithStrap();
+  await setAppState('background');
+
+  expect(strap.isConnected()).toBe(true);
+});
+
+it('closes the link in the background once the session has ended', async () => {
+  const {strap} = await startSessionWithStrap();
+  await pressButton('Stop');
+  await setAppState('background');
+
+  expect(strap.isConnected()).toBe(false);
 });

@@ -96,8 +96,19 @@ it('allows a first connection 45 s, across an AppState change', async () => {
   connection.pairStrap(FAKE_STRAP);
   connection.handleBackground();
   await jest.advanceTimersByTimeAsync(44_000);
+  connection.handleForeground();
   source.updateRadio({isInRange: true});
   await jest.advanceTimersByTimeAsync(500);
 
   expect(connection.getState().status).toBe('connected');
+});
+
+it('closes a link that opens in the background', async () => {
+  source.updateRadio({isInRange: false});
+  await acquireLease();
+  connection.handleBackground();
+  source.updateRadio({isInRange: true});
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(source.isConnected()).toBe(false);
 });
