@@ -1,16 +1,25 @@
-import {type PropsWithChildren, useEffect, useRef} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../theme/metrics';
 
 export function ScreenScrollView({children}: PropsWithChildren) {
   const scrollViewRef = useRef<ScrollView>(null);
+  // Undefined for the screens that render outside the navigator.
+  const navigation = useContext(NavigationContext);
 
   // A text field is always a screen's last content, so this reveals it.
-  function scrollAboveKeyboard() {
-    if (Keyboard.isVisible()) {
+  const scrollAboveKeyboard = useCallback(() => {
+    if (Keyboard.isVisible() && navigation?.isFocused()) {
       scrollViewRef.current?.scrollToEnd();
     }
-  }
+  }, [navigation]);
 
   // The viewport shrinks before keyboardDidShow on iOS and after it on Android.
   useEffect(() => {
@@ -19,7 +28,7 @@ export function ScreenScrollView({children}: PropsWithChildren) {
       scrollAboveKeyboard,
     );
     return () => subscription.remove();
-  }, []);
+  }, [scrollAboveKeyboard]);
 
   return (
     <ScrollView
