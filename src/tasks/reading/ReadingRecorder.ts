@@ -87,8 +87,7 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
   handleRrIntervals = (rrIntervalsMs: readonly number[]): void => {
     this.processEvent(nowMs => {
       if (this.stage === 'waiting') {
-        this.stage = 'settling';
-        this.settlingEndMs = nowMs + SETTLING_MS;
+        this.startSettling(nowMs);
       } else if (this.stage !== 'settling') {
         this.recordBeats(rrIntervalsMs, nowMs);
       }
@@ -152,7 +151,7 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
       case 'waiting':
         return this.startDeadlineMs;
       case 'settling':
-        return Math.min(this.settlingEndMs, this.startDeadlineMs);
+        return this.settlingEndMs;
       case 'recording':
         return this.lastBeatAtMs + this.lengthMs - this.recordedMs;
       case 'reconnecting':
@@ -166,16 +165,22 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
         this.finishReading('completed', this.lengthMs);
       } else if (this.stage === 'reconnecting') {
         this.finishReading('interrupted', this.recordedMs);
-      } else if (
-        this.stage === 'settling' &&
-        this.settlingEndMs <= this.startDeadlineMs
-      ) {
+      } else if (this.stage === 'settling') {
         this.stage = 'recording';
         this.lastBeatAtMs = this.settlingEndMs;
         this.startedAtEpochMs = Date.now();
       } else {
         this.setState({status: 'failed', reason: 'noSignal'});
       }
+    }
+  }
+
+  // Fails at once when settling could not end before the start deadline.
+  private startSettling(nowMs: number): void {
+    this.stage = 'settling';
+    this.settlingEndMs = nowMs + SETTLING_MS;
+    if (this.settlingEndMs > this.startDeadlineMs) {
+      this.setState({status: 'failed', reason: 'noSignal'});
     }
   }
 

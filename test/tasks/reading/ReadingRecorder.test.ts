@@ -79,6 +79,17 @@ describe('settling', () => {
     });
   });
 
+  it.each([
+    [20, 'active'],
+    [21, 'failed'],
+  ])('from second %i has the status %s', (startSec, expectedStatus) => {
+    startRecorder();
+    jest.advanceTimersByTime(startSec * 1000);
+    recorder.handleRrIntervals([1000]);
+
+    expect(recorder.getState().status).toBe(expectedStatus);
+  });
+
   it('fails when recording has not begun 30 s after connecting', () => {
     startRecorder();
     jest.advanceTimersByTime(8000);
