@@ -5,7 +5,7 @@ import {
   relaunchApp,
   renderApp,
 } from './support/renderApp';
-import {openTab, pressButton} from './support/userActions';
+import {getTab, openTab, pressButton} from './support/userActions';
 import {InjectedError} from './support/InjectedError';
 
 it('shows the notice only until it is acknowledged', async () => {
@@ -64,7 +64,7 @@ describe('an uncaught component error', () => {
   it('returns to Home on Retry', async () => {
     await pressButton('Retry');
 
-    expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 });
 

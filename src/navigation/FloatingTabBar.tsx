@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Touchable} from '../components/controls/Touchable';
 import {Icon, type IconName} from '../components/Icon';
@@ -35,6 +35,7 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
         {paddingBottom: Math.max(insets.bottom, SPACING.md)},
       ]}>
       <View
+        testID="tab-bar"
         role="tablist"
         style={[styles.bar, {backgroundColor: colors.tabBar}]}>
         {state.routes.map((route, index) => {
@@ -43,7 +44,8 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              // VoiceOver has no trait for the tab role.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isSelected}
               label={t(`tabs.${name}`)}
               accessibilityShowsLargeContentViewer

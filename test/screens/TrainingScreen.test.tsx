@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {suspendAppUntil} from '../support/clock';
 import {renderApp} from '../support/renderApp';
-import {openTab, pressButton} from '../support/userActions';
+import {getTab, openTab, pressButton} from '../support/userActions';
 
 it('shows the streak of Monday 06:00 on Tuesday 22:00', async () => {
   await renderApp({
@@ -25,5 +25,5 @@ it('opens from the goal card on Home', async () => {
   await renderApp({sessions: [{mode: 'training', durationSec: 180}]});
   await pressButton('Today’s training, 3 of 5 min');
 
-  expect(screen.getByRole('tab', {name: 'Training'})).toBeSelected();
+  expect(getTab('Training')).toBeSelected();
 });

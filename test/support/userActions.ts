@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {advanceSeconds} from './clock';
 
 export async function pressControl(role, name) {
@@ -8,7 +8,13 @@ export async function pressControl(role, name) {
 
 export const pressButton = name => pressControl('button', name);
 
-export const openTab = name => pressControl('tab', name);
+export const getTab = name =>
+  within(screen.getByTestId('tab-bar')).getByLabelText(name);
+
+export async function openTab(name) {
+  fireEvent.press(getTab(name));
+  await advanceSeconds(0);
+}
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

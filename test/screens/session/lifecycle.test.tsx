@@ -9,6 +9,7 @@ import {
 import {listStoredSessions} from '../../support/records';
 import {relaunchApp, renderApp} from '../../support/renderApp';
 import {
+  getTab,
   openTab,
   pressButton,
   pressControl,
@@ -71,7 +72,7 @@ describe('Stop', () => {
     await pressButton('Close');
     await pressButton('Leave');
 
-    expect(screen.getByRole('tab', {name: 'Breathe'})).toBeSelected();
+    expect(getTab('Breathe')).toBeSelected();
   });
 });
 
