@@ -3,6 +3,8 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -14,6 +16,9 @@ import type {FileExporter} from '../FileExporter';
 
 // react-native-share's FileProvider covers the cache directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+
+// Both converters write to TemporaryDirectoryPath, under this name prefix.
+const CONVERTER_FILE_PREFIX = 'lullbeat';
 
 // The iOS converter has no timeout of its own.
 const PDF_TIMEOUT_MS = 60_000;
@@ -50,7 +55,7 @@ async function convertToPdf(fileName: string, html: string): Promise<string> {
   const path = await prepareOutputPath(fileName);
   const {filePath} = await generatePDF({
     ...PDF_PAGE_OPTIONS,
-    fileName: 'lullbeat',
+    fileName: CONVERTER_FILE_PREFIX,
     html: LOGCAT_PADDING + html,
   });
   await moveFile(filePath, path);
@@ -100,7 +105,13 @@ export const nativeFileExporter: FileExporter = {
     });
   },
 
-  clearExportCache() {
-    return deletePath(EXPORT_DIRECTORY);
+  async clearExportCache() {
+    await deletePath(EXPORT_DIRECTORY);
+    // A failed or interrupted conversion leaves its output behind.
+    for (const fileName of await readdir(TemporaryDirectoryPath)) {
+      if (fileName.startsWith(CONVERTER_FILE_PREFIX)) {
+        await unlink(`${TemporaryDirectoryPath}/${fileName}`);
+      }
+    }
   },
 };

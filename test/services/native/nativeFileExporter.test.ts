@@ -1,4 +1,10 @@
-import {exists, moveFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  exists,
+  moveFile,
+  readdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
@@ -6,8 +12,10 @@ import {nativeFileExporter} from '../../../src/services/native/nativeFileExporte
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  TemporaryDirectoryPath: '/temporary',
   exists: jest.fn(async () => false),
   mkdir: jest.fn(),
+  readdir: jest.fn(async () => []),
   moveFile: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -124,3 +132,10 @@ it.each([
     expect(unlink.mock.calls).toEqual(expectedCalls);
   },
 );
+
+it('deletes the output of an interrupted conversion with the cache', async () => {
+  readdir.mockResolvedValueOnce(['WebView', 'lullbeat123.pdf']);
+  await nativeFileExporter.clearExportCache();
+
+  expect(unlink.mock.calls).toEqual([['/temporary/lullbeat123.pdf']]);
+});
