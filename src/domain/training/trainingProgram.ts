@@ -22,8 +22,9 @@ export type TrainingProgress = {
   goalMin: number;
   /** Whole minutes, rounded down. */
   doneMin: number;
-  /** Training time divided by the goal; exceeds 1 past the goal. */
+  /** In [0, 1]. */
   goalFraction: number;
+  /** Remains true after the date's sessions are deleted. */
   isGoalMet: boolean;
   streakDays: number;
   /** The remaining minutes, rounded up, or the whole goal once it is met. */
@@ -54,12 +55,12 @@ export function getTrainingProgress(
   const weekIndex = Math.floor(dayIndex / 7);
   const goalMin = Math.min(FIRST_WEEK_GOAL_MIN + weekIndex, MAX_GOAL_MIN);
   const doneMin = Math.floor(doneSec / 60);
-  const isGoalMet = doneMin >= goalMin;
+  const isGoalMet = doneMin >= goalMin || state.lastDoneDate === date;
   return {
     weekIndex,
     goalMin,
     doneMin,
-    goalFraction: doneSec / (goalMin * 60),
+    goalFraction: isGoalMet ? 1 : doneSec / (goalMin * 60),
     isGoalMet,
     streakDays: isStreakActive ? state.streakDays : 0,
     nextSessionMin: isGoalMet ? goalMin : goalMin - doneMin,

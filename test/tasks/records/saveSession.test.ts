@@ -52,5 +52,5 @@ it('keeps a completed date when its session is deleted', async () => {
   await saveTraining({id: 'session'});
   await deleteRecord(store, {recordType: 'session', recordId: 'session'});
 
-  expect((await loadProgress()).streakDays).toBe(1);
+  expect(await loadProgress()).toMatchObject({isGoalMet: true, streakDays: 1});
 });
