@@ -16,13 +16,22 @@ export async function findDraft(
   return row && JSON.parse(row.draftJson);
 }
 
-export function createSaveDraftCommand(draft: ReadingDraft): SqlCommand {
-  return createUpsertCommand('readingDraft', {
-    id: 1,
-    draftJson: JSON.stringify(draft),
-  });
+export function saveDraft(
+  store: RecordStore,
+  draft: ReadingDraft,
+): Promise<void> {
+  return store.writeBatch(() => [
+    createUpsertCommand('readingDraft', {
+      id: 1,
+      draftJson: JSON.stringify(draft),
+    }),
+  ]);
 }
 
 export function createDeleteDraftCommand(): SqlCommand {
   return ['DELETE FROM readingDraft', []];
+}
+
+export function deleteDraft(store: RecordStore): Promise<void> {
+  return store.writeBatch(() => [createDeleteDraftCommand()]);
 }

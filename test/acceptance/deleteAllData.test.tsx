@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createSaveDraftCommand} from '../../src/storage/draftRepository';
+import {saveDraft} from '../../src/storage/draftRepository';
 import {buildReading, seedResonanceResult} from '../support/records';
 import {createTestInstall, launchApp} from '../support/renderApp';
 import {
@@ -32,9 +32,7 @@ beforeEach(async () => {
   await launchApp(app.services);
   await connectStrap();
   await openTab('Settings');
-  await app.store.writeBatch(() => [
-    createSaveDraftCommand({reading: buildReading(), tags: {}}),
-  ]);
+  await saveDraft(app.store, {reading: buildReading(), tags: {}});
   await app.services.fileExporter.writeTextFile('export.csv', 'data');
   expect(await countRowsPerTable()).not.toContain(0);
 

@@ -1,12 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
+import {findDraft} from '../../src/storage/draftRepository';
 import {advanceSeconds, setAppState} from '../support/clock';
 import {createRepeatingScenario} from '../support/createRepeatingScenario';
 import {listStoredReadings} from '../support/records';
-import {renderApp} from '../support/renderApp';
+import {relaunchApp, renderApp} from '../support/renderApp';
 import {
   completeReading,
   emitLayout,
+  getTab,
   pressButton,
   pressControl,
   startRecording,
@@ -148,5 +150,30 @@ it('returns to Home after a confirmed Cancel', async () => {
   await pressButton('Cancel');
   await pressButton('Cancel reading');
 
-  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
+});
+
+describe('the offer to keep a shortened reading', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderApp({
+      isPaired: true,
+      scenario: STRAP_SCENARIOS.disconnect,
+    });
+    await startRecording('2 min');
+    await advanceSeconds(100);
+  });
+
+  it('opens Result after process termination', async () => {
+    await relaunchApp(app.services);
+
+    expect(screen.getByText(/^1:29 · Shortened/)).toBeOnTheScreen();
+  });
+
+  it('leaves no draft after Discard', async () => {
+    await pressButton('Discard');
+    await pressButton('Discard reading');
+
+    expect(await findDraft(app.store)).toBeNull();
+  });
 });

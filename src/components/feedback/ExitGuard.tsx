@@ -7,8 +7,10 @@ import {useState} from 'react';
 import {useLocale} from '../../contexts/LocaleContext';
 import {ConfirmDialog, type ConfirmDialogText} from './ConfirmDialog';
 
+type Props = ConfirmDialogText & {onExit?: () => void};
+
 /** While mounted, requires a confirmation before the screen is removed. */
-export function ExitGuard(dialogText: ConfirmDialogText) {
+export function ExitGuard({onExit, ...dialogText}: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -20,7 +22,10 @@ export function ExitGuard(dialogText: ConfirmDialogText) {
       <ConfirmDialog
         {...dialogText}
         isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => {
+          onExit?.();
+          navigation.dispatch(blockedAction);
+        }}
         onCancel={() => setBlockedAction(null)}
       />
     )

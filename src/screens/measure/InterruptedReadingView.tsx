@@ -1,17 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {Button} from '../../components/controls/Button';
 import {ExitGuard} from '../../components/feedback/ExitGuard';
 import {StatusCard} from '../../components/feedback/StatusCard';
 import {CenteredContent} from '../../components/layout/CenteredContent';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {useLocale} from '../../contexts/LocaleContext';
+import {useRecordStore} from '../../contexts/RecordStoreContext';
+import type {Reading} from '../../domain/records/Reading';
 import {formatDuration} from '../../i18n/formatDuration';
+import {deleteDraft, saveDraft} from '../../storage/draftRepository';
+import {logError} from '../../utils/logError';
 
-type Props = {durationSec: number; onKeep: () => void};
+type Props = {reading: Reading; onKeep: () => void};
 
-export function InterruptedReadingView({durationSec, onKeep}: Props) {
+export function InterruptedReadingView({reading, onKeep}: Props) {
   const {t} = useLocale();
   const navigation = useNavigation();
+  const store = useRecordStore();
+
+  useEffect(() => {
+    // Result repeats this write and reports its failure.
+    saveDraft(store, {reading, tags: {}}).catch(logError);
+  }, [store, reading]);
+
   return (
     <ScreenLayout
       title={t('measure.title')}
@@ -31,7 +43,7 @@ export function InterruptedReadingView({durationSec, onKeep}: Props) {
           icon="access-point-off"
           title={t('measure.interruptedTitle')}
           message={t('measure.interruptedMessage', {
-            duration: formatDuration(durationSec),
+            duration: formatDuration(reading.durationSec),
           })}
         />
       </CenteredContent>
@@ -39,6 +51,7 @@ export function InterruptedReadingView({durationSec, onKeep}: Props) {
         title={t('measure.discardTitle')}
         message={t('result.exitMessage')}
         confirmLabel={t('result.discardReading')}
+        onExit={() => deleteDraft(store).catch(logError)}
       />
     </ScreenLayout>
   );

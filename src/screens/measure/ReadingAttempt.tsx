@@ -51,7 +51,7 @@ export function ReadingAttempt({options, onFinish, onRetry}: Props) {
   if (state.status === 'interrupted' && !isShortenedAccepted) {
     return (
       <InterruptedReadingView
-        durationSec={state.reading.durationSec}
+        reading={state.reading}
         onKeep={() => setIsShortenedAccepted(true)}
       />
     );

@@ -9,8 +9,8 @@ import type {Annotation} from '../../domain/records/Annotation';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useAutosavedState} from '../../hooks/useAutosavedState';
 import {
-  createDeleteDraftCommand,
-  createSaveDraftCommand,
+  deleteDraft,
+  saveDraft,
   type ReadingDraft,
 } from '../../storage/draftRepository';
 import {saveReading} from '../../tasks/records/saveReading';
@@ -29,9 +29,7 @@ export function useReadingDraft(initialDraft: ReadingDraft) {
     updateValue,
     hasSaveFailed,
     saveCurrentValue,
-  } = useAutosavedState(initialDraft, value =>
-    store.writeBatch(() => [createSaveDraftCommand(value)]),
-  );
+  } = useAutosavedState(initialDraft, value => saveDraft(store, value));
 
   const resolveAction = useAsyncAction(
     async (decision: 'save' | 'discard', exit: NavigationAction) => {
@@ -39,7 +37,7 @@ export function useReadingDraft(initialDraft: ReadingDraft) {
       if (decision === 'save') {
         await saveReading(store, draft);
       } else {
-        await store.writeBatch(() => [createDeleteDraftCommand()]);
+        await deleteDraft(store);
       }
       setAllowedExit(exit);
     },
