@@ -15,8 +15,8 @@ type Props = {
   /** 'rr' is the tachogram. */
   metric: 'rr' | 'heartRate';
   rrClean: readonly number[];
-  /** Sets the time axis, which correction would shorten. Defaults to rrClean. */
-  rrRaw?: readonly number[];
+  /** Sets the time axis, which correction would shorten. */
+  rrRaw: readonly number[];
   artefactIndexes?: readonly number[];
   gapIndexes?: readonly number[];
   /** Shows the last LIVE_WINDOW_MS instead of the whole series. */
@@ -25,7 +25,7 @@ type Props = {
 
 // The last beat is at the right edge; beats older than windowMs are omitted.
 function createBeatPoints(
-  {metric, rrClean, rrRaw = rrClean, artefactIndexes, gapIndexes}: Props,
+  {metric, rrClean, rrRaw, artefactIndexes, gapIndexes}: Props,
   windowMs: number,
 ): BeatPoint[] {
   const artefactIndexSet = new Set(artefactIndexes);
@@ -66,8 +66,7 @@ function BeatChartView(props: Props) {
           axisStep: 5,
         };
 
-  const seriesMs = sum((props.rrRaw ?? props.rrClean).slice(1));
-  const windowMs = props.isLive ? LIVE_WINDOW_MS : seriesMs;
+  const windowMs = props.isLive ? LIVE_WINDOW_MS : sum(props.rrRaw.slice(1));
   const windowSec = windowMs / 1000;
   const points = createBeatPoints(props, windowMs);
   const hasLine = points.length >= 2;

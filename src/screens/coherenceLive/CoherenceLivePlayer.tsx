@@ -10,8 +10,10 @@ import {CoherencePanel} from '../session/CoherencePanel';
 import {SessionPlayer} from '../session/SessionPlayer';
 
 function HeartRateCurve({swingTracker}: {swingTracker: SwingTracker}) {
-  const {rrClean} = useObservableState(swingTracker);
-  return <BeatChart metric="heartRate" isLive rrClean={rrClean} />;
+  const {rrRaw, rrClean} = useObservableState(swingTracker);
+  return (
+    <BeatChart metric="heartRate" isLive rrRaw={rrRaw} rrClean={rrClean} />
+  );
 }
 
 type Props = {paceBpm: number; onSaved: (sessionId: string) => void};

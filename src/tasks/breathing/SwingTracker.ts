@@ -15,7 +15,8 @@ const TRAILING_WINDOW_MS = 70_000;
 type LiveSwing = {
   /** The swing of the last complete cycle; null when that cycle is unusable. */
   swingBpm: number | null;
-  /** The corrected intervals of the trailing window. */
+  /** The intervals of the trailing window. */
+  rrRaw: number[];
   rrClean: number[];
 };
 
@@ -33,7 +34,7 @@ export class SwingTracker extends ObservableState<LiveSwing> {
   private wasClockInterrupted = false;
 
   constructor(private readonly controller: BreathingSessionController) {
-    super({swingBpm: null, rrClean: []});
+    super({swingBpm: null, rrRaw: [], rrClean: []});
     this.blockLogs = controller.plan.blocks.map(() => ({
       beats: [],
       interruptedCycleIndexes: new Set(),
@@ -87,6 +88,7 @@ export class SwingTracker extends ObservableState<LiveSwing> {
       log.interruptedCycleIndexes,
     );
     this.setState({
+      rrRaw: this.trailingBeats.map(({rrMs}) => rrMs),
       rrClean,
       swingBpm: cycleSwingsBpm.get(cycleIndex - 1) ?? null,
     });
@@ -106,7 +108,7 @@ export class SwingTracker extends ObservableState<LiveSwing> {
     this.markInterrupted(this.lastBeatPosition);
     this.lastBeatPosition = null;
     this.trailingBeats = [];
-    this.setState({swingBpm: null, rrClean: []});
+    this.setState({swingBpm: null, rrRaw: [], rrClean: []});
   }
 
   private markInterrupted(position: PacerPosition | null): void {
