@@ -1,3 +1,4 @@
+import {toHeartRateBpm} from '../../src/domain/hrv/toHeartRateBpm';
 import {
   RR_INTERVALS_FLAG,
   RR_UNITS_PER_SECOND,
@@ -49,13 +50,19 @@ export function* packetizeBeats(rrIntervalsMs: Iterable<number>): PacketStream {
     beatEndMs += rrMs;
     smoothedRrMs ||= rrMs;
     for (; offsetMs < beatEndMs; offsetMs += NOTIFICATION_INTERVAL_MS) {
-      yield {offsetMs, bytes: encodePacket(60_000 / smoothedRrMs, pendingRrMs)};
+      yield {
+        offsetMs,
+        bytes: encodePacket(toHeartRateBpm(smoothedRrMs), pendingRrMs),
+      };
       pendingRrMs = [];
     }
     smoothedRrMs += HEART_RATE_SMOOTHING_FACTOR * (rrMs - smoothedRrMs);
     pendingRrMs.push(rrMs);
   }
   if (pendingRrMs.length > 0) {
-    yield {offsetMs, bytes: encodePacket(60_000 / smoothedRrMs, pendingRrMs)};
+    yield {
+      offsetMs,
+      bytes: encodePacket(toHeartRateBpm(smoothedRrMs), pendingRrMs),
+    };
   }
 }

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
-import type {Reading} from '../../domain/records/Reading';
+import {isReliableReading, type Reading} from '../../domain/records/Reading';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {formatDuration} from '../../i18n/formatDuration';
 import {joinDetails} from '../../i18n/joinDetails';
@@ -28,7 +28,7 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
   const {t, formatDateTime, formatMs, formatNumber} = useLocale();
   return (
     <>
-      {reading.qualityGrade === 'poor' && (
+      {!isReliableReading(reading) && (
         <Card role="alert">
           <Row>
             <Icon name="alert-outline" color="error" />

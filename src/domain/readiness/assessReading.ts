@@ -33,8 +33,8 @@ function findUsualPosition(
   const counts: Record<Position, number> = {lying: 0, sitting: 0, standing: 0};
   baseline.forEach(({position}) => counts[position]++);
   return baseline.reduce(
-    (usual, {position}) =>
-      counts[position] > counts[usual] ? position : usual,
+    (usualPosition, {position}) =>
+      counts[position] > counts[usualPosition] ? position : usualPosition,
     ownPosition,
   );
 }

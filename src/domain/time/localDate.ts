@@ -43,3 +43,7 @@ export function getTrailingRange(
 ): DateRange {
   return {startDate: addLocalDays(endDate, 1 - dayCount), endDate};
 }
+
+export function getSingleDayRange(date: LocalDate): DateRange {
+  return {startDate: date, endDate: date};
+}

@@ -4,6 +4,7 @@ import {ListRow} from '../../components/controls/ListRow';
 import {ReadinessShape} from '../../components/readiness/ReadinessShape';
 import {useLocale} from '../../contexts/LocaleContext';
 import {listTags} from '../../domain/records/Annotation';
+import {isReliableReading} from '../../domain/records/Reading';
 import {getSessionKind} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {formatDuration} from '../../i18n/formatDuration';
@@ -43,7 +44,7 @@ function HistoryRowView({
     );
   }
 
-  const isPoor = record.qualityGrade === 'poor';
+  const isPoor = !isReliableReading(record);
   const light = isPoor || record.readiness === 'none' ? null : record.readiness;
   return (
     <ListRow

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StatCard} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
-import type {ReadingSummary} from '../../domain/records/Reading';
+import {
+  isReliableReading,
+  type ReadingSummary,
+} from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {MISSING_VALUE} from '../../i18n/createFormatters';
@@ -38,7 +41,7 @@ export function LastReadingCard({reading, today}: Props) {
       }
       label={joinDetails(
         t('home.lastReading', {time}),
-        reading.qualityGrade === 'poor' && t('result.poorSignalShort'),
+        !isReliableReading(reading) && t('result.poorSignalShort'),
       )}
     />
   );

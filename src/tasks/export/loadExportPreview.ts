@@ -5,7 +5,7 @@ import {
 import type {ExportFormat} from '../../domain/export/ExportData';
 import {
   type DateRange,
-  getTrailingRange,
+  getSingleDayRange,
   toLocalDate,
 } from '../../domain/time/localDate';
 import {countRecords, type RecordCounts} from '../../storage/countRecords';
@@ -43,7 +43,7 @@ export async function loadExportPreview(
   const range =
     selectedRange ??
     (await findRecordDateRange(store)) ??
-    getTrailingRange(toLocalDate(Date.now()), 1);
+    getSingleDayRange(toLocalDate(Date.now()));
   const {readingCount, sessionCount} = await countRecords(store, range);
   const isPdf = format === 'pdf';
   return {

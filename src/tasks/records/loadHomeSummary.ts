@@ -3,7 +3,7 @@ import {
   isReliableReading,
   type ReadingSummary,
 } from '../../domain/records/Reading';
-import type {LocalDate} from '../../domain/time/localDate';
+import {getSingleDayRange, type LocalDate} from '../../domain/time/localDate';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
 import {findRecordDateRange} from '../../storage/findRecordDateRange';
 import {
@@ -27,10 +27,10 @@ export async function loadHomeSummary(
   store: RecordStore,
   today: LocalDate,
 ): Promise<HomeSummary> {
-  const todayReadings = await listReadingsByDate(store, {
-    startDate: today,
-    endDate: today,
-  });
+  const todayReadings = await listReadingsByDate(
+    store,
+    getSingleDayRange(today),
+  );
   const reliableReading = todayReadings.filter(isReliableReading).at(-1);
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,

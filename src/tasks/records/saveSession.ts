@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import type {Session} from '../../domain/records/Session';
+import {getSingleDayRange} from '../../domain/time/localDate';
 import type {SweepEvaluation} from '../../domain/training/resonance';
 import {
   creditTrainingTime,
@@ -22,10 +23,10 @@ async function createTrainingCreditCommand(
   session: Session,
 ): Promise<SqlCommand> {
   const date = session.localDate;
-  const storedSessions = await listSessionsByDate(store, {
-    startDate: date,
-    endDate: date,
-  });
+  const storedSessions = await listSessionsByDate(
+    store,
+    getSingleDayRange(date),
+  );
   const otherSessions = storedSessions.filter(({id}) => id !== session.id);
   const doneSec = sumTrainingSec([...otherSessions, session]);
   const state = await getTrainingState(store);

@@ -67,19 +67,20 @@ export class StrapScanner extends ObservableState<ScanState> {
   }: StrapAdvertisement): void {
     clearTimeout(this.timer);
     const {straps} = this.getState();
-    const known = straps.find(strap => strap.id === id);
-    const currentRssiDbm = rssiDbm ?? known?.firstRssiDbm ?? UNKNOWN_RSSI_DBM;
+    const knownStrap = straps.find(strap => strap.id === id);
+    const currentRssiDbm =
+      rssiDbm ?? knownStrap?.firstRssiDbm ?? UNKNOWN_RSSI_DBM;
     // The name and the battery bit arrive in different advertising packets.
-    const updated: DiscoveredStrap = {
+    const updatedStrap: DiscoveredStrap = {
       id,
-      name: name ?? known?.name ?? null,
-      isBatteryOk: isBatteryOk ?? known?.isBatteryOk ?? null,
-      firstRssiDbm: known?.firstRssiDbm ?? currentRssiDbm,
+      name: name ?? knownStrap?.name ?? null,
+      isBatteryOk: isBatteryOk ?? knownStrap?.isBatteryOk ?? null,
+      firstRssiDbm: knownStrap?.firstRssiDbm ?? currentRssiDbm,
       signalLevel: getSignalLevel(currentRssiDbm),
     };
-    const nextStraps = known
-      ? straps.map(strap => (strap === known ? updated : strap))
-      : [...straps, updated].sort(
+    const nextStraps = knownStrap
+      ? straps.map(strap => (strap === knownStrap ? updatedStrap : strap))
+      : [...straps, updatedStrap].sort(
           (left, right) => right.firstRssiDbm - left.firstRssiDbm,
         );
     this.setState({status: 'scanning', straps: nextStraps});

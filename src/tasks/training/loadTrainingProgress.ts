@@ -1,4 +1,4 @@
-import type {LocalDate} from '../../domain/time/localDate';
+import {getSingleDayRange, type LocalDate} from '../../domain/time/localDate';
 import {
   getTrainingProgress,
   sumTrainingSec,
@@ -12,10 +12,7 @@ export async function loadTrainingProgress(
   store: RecordStore,
   today: LocalDate,
 ): Promise<TrainingProgress> {
-  const sessions = await listSessionsByDate(store, {
-    startDate: today,
-    endDate: today,
-  });
+  const sessions = await listSessionsByDate(store, getSingleDayRange(today));
   return getTrainingProgress(
     await getTrainingState(store),
     today,
