@@ -1,6 +1,6 @@
 // A layer may import only the layers that follow it in this list.
 const LAYERS = [
-  ['screens'],
+  ['navigation', 'screens'],
   ['components'],
   ['hooks', 'contexts'],
   ['tasks'],

@@ -8,7 +8,7 @@ export const STRAP_SCENARIO_NAMES = Object.keys(
 
 export type PreviewOptions = ReturnType<typeof parsePreviewOptions>;
 
-// The first of allowedValues is the default.
+// The first of `allowedValues` is the default.
 function parseChoice<Value extends string>(
   params: URLSearchParams,
   name: string,

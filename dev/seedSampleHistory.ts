@@ -19,7 +19,7 @@ import {
   toLocalDate,
 } from '../src/domain/time/localDate';
 import {
-  creditTrainingTime,
+  updateTrainingStreak,
   getTrainingProgress,
 } from '../src/domain/training/trainingProgram';
 import {createReplaceTagsCommands} from '../src/storage/annotationRepository';
@@ -29,7 +29,7 @@ import {createSaveSessionCommand} from '../src/storage/sessionRepository';
 import type {SqlCommand} from '../src/storage/SqlDatabase';
 import {
   createSaveTrainingStateCommand,
-  getTrainingState,
+  loadTrainingState,
 } from '../src/storage/trainingRepository';
 import {createRandom} from './createRandom';
 import {generateRestingBeats} from './strap/beatGenerators';
@@ -37,17 +37,20 @@ import {FAKE_STRAP} from './strap/FakeStrapSource';
 
 const READING_MS = 120_000;
 
-type Random = () => number;
+type RandomGenerator = () => number;
 
-function pickValue<Value>(values: readonly Value[], getRandom: Random): Value {
+function pickValue<Value>(
+  values: readonly Value[],
+  getRandom: RandomGenerator,
+): Value {
   return values[Math.floor(getRandom() * values.length)];
 }
 
-// Today's records are moved to the current time when hour is still to come.
+// Returns a random minute of `hour` on `date`, at most `Date.now()`.
 function pickStartEpochMs(
   date: LocalDate,
   hour: number,
-  getRandom: Random,
+  getRandom: RandomGenerator,
 ): number {
   return Math.min(
     parseLocalDate(date).setHours(hour, getRandom() * 60),
@@ -55,7 +58,7 @@ function pickStartEpochMs(
   );
 }
 
-function createSampleTags(getRandom: Random): Tags {
+function createSampleTags(getRandom: RandomGenerator): Tags {
   return {
     sleep: pickValue(TAG_VALUES.sleep, getRandom),
     alcohol: getRandom() < 0.2 ? 'yes' : undefined,
@@ -67,7 +70,7 @@ function createSampleTags(getRandom: Random): Tags {
 function createSampleReading(
   date: LocalDate,
   tags: Tags,
-  getRandom: Random,
+  getRandom: RandomGenerator,
 ): Reading {
   const meanRrMs = 950 + 120 * getRandom();
   const amplitudeMs =
@@ -91,7 +94,7 @@ function createSampleReading(
     recordedMs: READING_MS,
   });
   if (!reading) {
-    throw new Error(`The sample RR series of ${date} must be analyzable`);
+    throw new Error(`createReading returned null for date=${date}`);
   }
   return reading;
 }
@@ -110,7 +113,7 @@ function createSampleSession(
   });
 }
 
-/** Stores one reading and two sessions for each of dayCount dates that end today. */
+/** Stores one reading and two sessions for each of `dayCount` dates that end today. */
 export async function seedSampleHistory(
   store: RecordStore,
   dayCount: number,
@@ -119,7 +122,7 @@ export async function seedSampleHistory(
   const getRandom = createRandom(seed);
   const readings: Reading[] = [];
   const commands: SqlCommand[] = [];
-  let trainingState = await getTrainingState(store);
+  let trainingState = await loadTrainingState(store);
 
   for (let dayOffset = 1 - dayCount; dayOffset <= 0; dayOffset++) {
     const date = addLocalDays(toLocalDate(Date.now()), dayOffset);
@@ -134,7 +137,7 @@ export async function seedSampleHistory(
       paceBpm,
       dayOffset === 0 ? 3 : goalMin,
     );
-    const training = createSampleSession(
+    const trainingSession = createSampleSession(
       trainingPlan,
       pickStartEpochMs(date, 7, getRandom),
       10 + 10 * getRandom(),
@@ -143,10 +146,10 @@ export async function seedSampleHistory(
       pickValue(BUILT_IN_PROTOCOL_IDS, getRandom),
       5,
     );
-    trainingState = creditTrainingTime(
+    trainingState = updateTrainingStreak(
       trainingState,
       date,
-      training.durationSec,
+      trainingSession.durationSec,
     );
 
     commands.push(
@@ -155,7 +158,7 @@ export async function seedSampleHistory(
         {recordType: 'reading', recordId: reading.id},
         tags,
       ),
-      createSaveSessionCommand(training),
+      createSaveSessionCommand(trainingSession),
       createSaveSessionCommand(
         createSampleSession(
           freePlan,

@@ -20,7 +20,7 @@ function AppContent() {
     return null;
   }
   if (launch.status === 'failed') {
-    return <ErrorScreen kind="launch" onRetry={launch.retry} />;
+    return <ErrorScreen kind="launch" onRetry={launch.retryLaunch} />;
   }
   return (
     <RecordStoreProvider value={launch.store}>

@@ -1,4 +1,4 @@
-// React Native provides performance.now(), but its typings do not declare it.
+// React Native provides `performance.now()`, but its typings do not declare it.
 interface Performance {
   now(): number;
 }

@@ -48,7 +48,7 @@ describe('an uncaught component error', () => {
       .mockImplementation(() => {});
     const {services} = await renderApp();
     jest
-      .spyOn(services.screenWakeLock, 'acquire')
+      .spyOn(services.screenWakeLock, 'acquireLock')
       .mockImplementationOnce(() => {
         throw new Error('The native module is null');
       });

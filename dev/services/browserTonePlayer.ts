@@ -15,7 +15,7 @@ export const browserTonePlayer: TonePlayer = {
   async loadTone(cue) {
     const audio = new Audio(TONE_URLS[cue]);
     return {
-      async play(volume) {
+      async playTone(volume) {
         audio.volume = volume;
         audio.currentTime = 0;
         await audio.play();
@@ -23,7 +23,7 @@ export const browserTonePlayer: TonePlayer = {
           audio.addEventListener('ended', resolve, {once: true}),
         );
       },
-      release() {
+      releaseTone() {
         audio.pause();
       },
     };

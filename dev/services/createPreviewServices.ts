@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Services} from '../../src/services/Services';
 import type {StrapSource} from '../../src/services/StrapSource';
-import {findRecordDateRange} from '../../src/storage/findRecordDateRange';
+import {findRecordDateRange} from '../../src/storage/recordRepository';
 import {openRecordStore} from '../../src/storage/RecordStore';
 import {seedSampleHistory} from '../seedSampleHistory';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
@@ -13,7 +13,7 @@ function createCallLogger(functionName: string) {
   return async (...args: unknown[]) => console.info(functionName, ...args);
 }
 
-/** historyDayCount applies only to a database without records. */
+/** `historyDayCount` applies only to a database without records. */
 export function createPreviewServices(
   strapSource: StrapSource,
   historyDayCount: number,
@@ -37,8 +37,8 @@ export function createPreviewServices(
     tonePlayer: browserTonePlayer,
     hapticFeedback: {playVibration: createCallLogger('playVibration')},
     screenWakeLock: {
-      acquire: createCallLogger('screenWakeLock.acquire'),
-      release: createCallLogger('screenWakeLock.release'),
+      acquireLock: createCallLogger('screenWakeLock.acquireLock'),
+      releaseLock: createCallLogger('screenWakeLock.releaseLock'),
     },
     reminderScheduler: {
       requestPermission: createCallLogger(

@@ -9,7 +9,7 @@ import {createRandom} from '../createRandom';
 const RESTING_BREATH_MS = 4600;
 const BAROREFLEX_PERIOD_MS = 11_000;
 
-/** An endless resting rhythm: respiratory and baroreflex waves plus noise. */
+/** Yields `meanRrMs` plus two sine waves and uniform noise, scaled by `amplitudeMs`. */
 export function* generateRestingBeats(
   meanRrMs = 1000,
   amplitudeMs = 45,
@@ -33,8 +33,8 @@ export function* generateRestingBeats(
 }
 
 /**
- * The rhythm of a user who follows a sweep that starts with the stream. Its
- * swing around 70 bpm peaks at 20 bpm, at 5.5 breaths per minute.
+ * Yields RR intervals in phase with a `RESONANCE_PLAN` that starts with the stream.
+ * The mean is 70 bpm; the swing peaks at 20 bpm when `paceBpm` is 5.5.
  */
 export function* generateResonanceBeats(): Generator<number, never> {
   for (let elapsedMs = -START_DELAY_MS; ;) {

@@ -7,7 +7,7 @@ import {
 const NOTIFICATION_INTERVAL_MS = 1000;
 const HEART_RATE_SMOOTHING_FACTOR = 0.3;
 
-/** offsetMs counts from the start of the stream. */
+/** `offsetMs` counts from the start of the stream. */
 type TimedPacket = {offsetMs: number; bytes: Uint8Array};
 
 export type PacketStream = IterableIterator<TimedPacket>;
@@ -30,7 +30,7 @@ export function encodePacket(
   return new Uint8Array(view.buffer);
 }
 
-/** Sends packets in an endless cycle, one per second. */
+/** Sends `packets` in an endless cycle, one per second. */
 export function* repeatPackets(packets: readonly Uint8Array[]): PacketStream {
   for (let index = 0; ; index++) {
     yield {

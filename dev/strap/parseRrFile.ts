@@ -20,7 +20,7 @@ export function parseRrFile(text: string): number[] {
     rrIntervalsMs.push(rrMs);
   });
   if (rrIntervalsMs.length === 0) {
-    throw new RangeError('The file must contain at least one RR interval');
+    throw new RangeError('text must contain at least one RR interval, got 0');
   }
   return rrIntervalsMs;
 }

@@ -1,6 +1,6 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
-import {TEXT_VARIANTS, type TextVariant} from '../theme/metrics';
+import {TEXT_VARIANTS, type TextVariant} from '../theme/layoutTokens';
 
 type TextColorName =
   'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'error';

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SPACING} from '../theme/metrics';
+import {SPACING} from '../theme/layoutTokens';
 import {AppText} from './AppText';
 import {Touchable} from './controls/Touchable';
 import {Icon, type IconName} from './Icon';

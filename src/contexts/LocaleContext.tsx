@@ -8,8 +8,10 @@ import {createRequiredContext} from './createRequiredContext';
 import {useServices} from './ServicesContext';
 import {useSettings} from './SettingsContext';
 
-const [Provider, useLocale] =
-  createRequiredContext<Localization>('LocaleProvider');
+const [Provider, useLocale] = createRequiredContext<Localization>(
+  'LocaleProvider',
+  'useLocale',
+);
 
 export {useLocale};
 

@@ -2,4 +2,4 @@ import type {RecordStore} from '../storage/RecordStore';
 import {createRequiredContext} from './createRequiredContext';
 
 export const [RecordStoreProvider, useRecordStore] =
-  createRequiredContext<RecordStore>('RecordStoreProvider');
+  createRequiredContext<RecordStore>('RecordStoreProvider', 'useRecordStore');

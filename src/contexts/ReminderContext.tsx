@@ -13,7 +13,7 @@ import {useSettings} from './SettingsContext';
 const [Provider, useReminder] = createRequiredContext<{
   status: ReminderStatus;
   renewReminders: () => void;
-}>('ReminderProvider');
+}>('ReminderProvider', 'useReminder');
 
 export {useReminder};
 

@@ -6,8 +6,10 @@ import {SettingsStore} from '../storage/SettingsStore';
 import {createRequiredContext} from './createRequiredContext';
 import {useServices} from './ServicesContext';
 
-const [Provider, useSettingsStore] =
-  createRequiredContext<SettingsStore>('SettingsProvider');
+const [Provider, useSettingsStore] = createRequiredContext<SettingsStore>(
+  'SettingsProvider',
+  'useSettingsStore',
+);
 
 export {useSettingsStore};
 

@@ -5,8 +5,10 @@ import {createRequiredContext} from './createRequiredContext';
 import {useServices} from './ServicesContext';
 import {useSettingsStore} from './SettingsContext';
 
-const [Provider, useStrapConnection] =
-  createRequiredContext<StrapConnection>('StrapProvider');
+const [Provider, useStrapConnection] = createRequiredContext<StrapConnection>(
+  'StrapProvider',
+  'useStrapConnection',
+);
 
 export {useStrapConnection};
 

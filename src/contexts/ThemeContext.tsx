@@ -10,7 +10,10 @@ type Theme = {isDark: boolean; colors: Colors};
 const LIGHT_THEME: Theme = {isDark: false, colors: LIGHT_COLORS};
 const DARK_THEME: Theme = {isDark: true, colors: DARK_COLORS};
 
-const [Provider, useTheme] = createRequiredContext<Theme>('ThemeProvider');
+const [Provider, useTheme] = createRequiredContext<Theme>(
+  'ThemeProvider',
+  'useTheme',
+);
 
 export {useTheme};
 

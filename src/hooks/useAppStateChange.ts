@@ -3,7 +3,7 @@ import {AppState, type AppStateStatus} from 'react-native';
 
 type AppStateListener = {onBackground?: () => void; onForeground?: () => void};
 
-/** 'inactive' is not the background, but onForeground also follows it. */
+/** Calls `onBackground` for 'background' and `onForeground` for every 'active'. */
 export function useAppStateChange({
   onBackground,
   onForeground,

@@ -4,11 +4,13 @@ import {logError} from '../utils/logError';
 type ActionState<Failure> =
   {status: 'idle' | 'pending'} | ({status: 'failed'} & Failure);
 
-type AsyncAction<Args extends unknown[]> = ActionState<{retry: () => void}> & {
-  run: (...args: Args) => Promise<void>;
+type AsyncAction<Args extends unknown[]> = ActionState<{
+  retryAction: () => void;
+}> & {
+  runAction: (...args: Args) => Promise<void>;
 };
 
-/** Tracks the status of performAction. run does nothing while a call is pending. */
+/** Tracks the status of `performAction`. `runAction` does nothing while a call is pending. */
 export function useAsyncAction<Args extends unknown[]>(
   performAction: (...args: Args) => Promise<void>,
 ): AsyncAction<Args> {
@@ -18,7 +20,7 @@ export function useAsyncAction<Args extends unknown[]>(
   // Two taps can arrive before the first one's state update has rendered.
   const isPendingRef = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isPendingRef.current) {
       return;
     }
@@ -35,8 +37,8 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  // retry is created per render, so that it saves edits made after the failure.
+  // `retryAction` is created per render, so that it saves edits made after the failure.
   return state.status === 'failed'
-    ? {status: 'failed', run, retry: () => run(...state.args)}
-    : {status: state.status, run};
+    ? {status: 'failed', runAction, retryAction: () => runAction(...state.args)}
+    : {status: state.status, runAction};
 }

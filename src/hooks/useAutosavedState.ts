@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {logError} from '../utils/logError';
 
-/** Holds a value and passes each update to saveValue, whose calls settle in order. */
+/** Holds a value and passes each update to `saveValue`, whose calls settle in order. */
 export function useAutosavedState<Value>(
   initialValue: Value,
   saveValue: (value: Value) => Promise<void>,

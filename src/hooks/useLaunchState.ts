@@ -7,7 +7,7 @@ import {logError} from '../utils/logError';
 
 type LaunchState =
   | {status: 'loading'}
-  | {status: 'failed'; retry: () => void}
+  | {status: 'failed'; retryLaunch: () => void}
   | {status: 'ready'; store: RecordStore; draft: ReadingDraft | null};
 
 /** Loads the settings, opens the database and finds an unsaved reading. */
@@ -25,15 +25,15 @@ export function useLaunchState(): LaunchState {
         setState({status: 'ready', store, draft: await findDraft(store)});
       } catch (error) {
         logError(error);
-        setState({status: 'failed', retry: loadStoredData});
+        setState({status: 'failed', retryLaunch: loadStoredData});
       }
     }
     loadStoredData();
   }, [openDatabase, settingsStore]);
 
   useEffect(() => {
-    // A share target may read its file late, so exports stay until the next
-    // launch. A failed deletion is repeated at the launch after that.
+    // Runs at launch, not after sharing: a share target can read its file after
+    // `shareFile` resolves. The next launch retries a rejected call.
     fileExporter.clearExportCache().catch(logError);
   }, [fileExporter]);
 

@@ -1,10 +1,7 @@
+import {addDays} from 'date-fns/addDays';
+import {startOfDay} from 'date-fns/startOfDay';
 import {useEffect, useState} from 'react';
-import {
-  addLocalDays,
-  type LocalDate,
-  parseLocalDate,
-  toLocalDate,
-} from '../domain/time/localDate';
+import {type LocalDate, toLocalDate} from '../domain/time/localDate';
 import {useAppStateChange} from './useAppStateChange';
 
 /** Returns today's date. Rerenders at midnight and on foreground. */
@@ -13,7 +10,7 @@ export function useLocalDate(): LocalDate {
 
   useAppStateChange({onForeground: () => setNowMs(Date.now())});
   useEffect(() => {
-    const midnight = parseLocalDate(addLocalDays(toLocalDate(nowMs), 1));
+    const midnight = startOfDay(addDays(nowMs, 1));
     const timer = setTimeout(
       () => setNowMs(Date.now()),
       midnight.getTime() - Date.now(),

@@ -6,12 +6,12 @@ import {logError} from '../utils/logError';
 
 export type QueryState<Data> =
   | {status: 'loading'}
-  | {status: 'failed'; retry: () => void}
+  | {status: 'failed'; retryQuery: () => void}
   | {status: 'loaded'; data: Data};
 
 /**
- * Runs runQuery when the screen gains focus, and after each write while it has
- * focus. runQuery must be memoized. Earlier data remains during a rerun.
+ * Runs `runQuery` when the screen gains focus, and after each write while it has
+ * focus. `runQuery` must be memoized. Earlier data remains during a rerun.
  */
 export function useRecordQuery<Data>(
   runQuery: (store: RecordStore) => Promise<Data>,
@@ -32,7 +32,7 @@ export function useRecordQuery<Data>(
         nextState = {status: 'loaded', data: await runQuery(store)};
       } catch (error) {
         logError(error);
-        nextState = {status: 'failed', retry: refreshState};
+        nextState = {status: 'failed', retryQuery: refreshState};
       }
       if (runId === latestRunId) {
         setState(nextState);

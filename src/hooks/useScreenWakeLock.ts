@@ -6,8 +6,8 @@ export function useScreenWakeLock(isActive: boolean): void {
   const {screenWakeLock} = useServices();
   useEffect(() => {
     if (isActive) {
-      screenWakeLock.acquire();
-      return () => screenWakeLock.release();
+      screenWakeLock.acquireLock();
+      return () => screenWakeLock.releaseLock();
     }
   }, [screenWakeLock, isActive]);
 }

@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSettings} from '../contexts/SettingsContext';
-import type {StrapRouteName} from '../navigation/routes';
 
-/** Returns a function that opens a strap screen, by way of Sensor when no strap is paired. */
+/** The routes that require a paired strap. */
+export type StrapRouteName = 'Measure' | 'CoherenceLive' | 'ResonanceSweep';
+
+/** Returns a function that opens `routeName`, or Sensor first when no strap is paired. */
 export function useStrapNavigation(): (routeName: StrapRouteName) => void {
   const navigation = useNavigation();
   const {pairedSensorId} = useSettings().settings;

@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Tag} from '../domain/records/Annotation';
-
-export const MISSING_VALUE = '–';
+import {MISSING_VALUE} from './textFormat';
 
 type FractionDigits = 0 | 1;
 
@@ -17,7 +16,7 @@ export function createFormatters(locale: string, t: TFunction) {
       }),
   );
 
-  // An Intl.DateTimeFormat keeps the time zone of its construction. Formatting
+  // An `Intl.DateTimeFormat` keeps the time zone of its construction. Formatting
   // a date's local fields as UTC stays correct when the device's zone changes.
   function createDateFormatter(options: Intl.DateTimeFormatOptions) {
     const dateFormat = new Intl.DateTimeFormat(locale, {
@@ -39,7 +38,7 @@ export function createFormatters(locale: string, t: TFunction) {
     return numberFormats[digits].format(value);
   }
 
-  // Intl's signDisplay option is unavailable on Hermes for iOS.
+  // Intl's `signDisplay` option is unavailable on Hermes for iOS.
   function formatSignedInteger(value: number): string {
     const sign = value < 0 ? '−' : '+';
     return `${value === 0 ? '±' : sign}${formatNumber(Math.abs(value))}`;

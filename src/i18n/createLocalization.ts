@@ -19,7 +19,7 @@ const RESOURCES: Record<Language, {translation: typeof en}> = {
   pt: {translation: pt},
 };
 
-/** The language of locale selects the translations, and its region the formats. */
+/** The language of `locale` selects the translations, and its region the formats. */
 export function createLocalization(locale: string): Localization {
   const i18n = createInstance();
   i18n.init({

@@ -9,7 +9,7 @@ import {Touchable} from '../components/controls/Touchable';
 import {Icon, type IconName} from '../components/Icon';
 import {useLocale} from '../contexts/LocaleContext';
 import {useTheme} from '../contexts/ThemeContext';
-import {CARD_SHADOW, RADIUS, SPACING} from '../theme/metrics';
+import {CARD_SHADOW, CORNER_RADIUS, SPACING} from '../theme/layoutTokens';
 import type {TabParamList} from './routes';
 
 const ICON_CIRCLE_SIZE = 38;
@@ -25,7 +25,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useLocale();
   const {colors} = useTheme();
-  // ScreenLayout pads its content by the reported height.
+  // `ScreenLayout` pads its content by the reported height.
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS,
+    borderRadius: CORNER_RADIUS,
     boxShadow: CARD_SHADOW,
   },
   tab: {flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: 6},

@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {SessionPlan} from '../domain/breathing/SessionPlan';
 import type {RecordReference} from '../domain/records/Annotation';
+import type {StrapRouteName} from '../hooks/useStrapNavigation';
 import type {ReadingDraft} from '../storage/draftRepository';
 
 export type TabParamList = {
@@ -16,14 +17,11 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** The routes that require a paired strap. */
-export type StrapRouteName = 'Measure' | 'CoherenceLive' | 'ResonanceSweep';
-
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SessionPlayer: {plan: SessionPlan};
   SessionSummary: {sessionId: string};
-  /** nextRouteName replaces Sensor once a strap is connected. */
+  /** `nextRouteName` replaces Sensor once a strap is connected. */
   Sensor: {nextRouteName: StrapRouteName} | undefined;
   Measure: undefined;
   Result: {draft: ReadingDraft};

@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {AppText} from '../components/AppText';
-import {BreathEmblem} from '../components/BreathEmblem';
+import {BreathingIcon} from '../components/BreathingIcon';
 import {Button} from '../components/controls/Button';
 import {CenteredContent} from '../components/layout/CenteredContent';
 import {ScreenLayout} from '../components/layout/ScreenLayout';
@@ -8,8 +8,8 @@ import {WellnessNotice} from '../components/WellnessNotice';
 import {useLocale} from '../contexts/LocaleContext';
 import {useSettings} from '../contexts/SettingsContext';
 
-// In a shorter window the emblem would push the safety text out of view.
-const MIN_EMBLEM_WINDOW_HEIGHT = 760;
+// Below this height in dp, `BreathingIcon` and the notice do not both fit.
+const MIN_ICON_WINDOW_HEIGHT = 760;
 
 export function NoticeScreen() {
   const {t} = useLocale();
@@ -24,7 +24,7 @@ export function NoticeScreen() {
         />
       }>
       <CenteredContent>
-        {height >= MIN_EMBLEM_WINDOW_HEIGHT && <BreathEmblem />}
+        {height >= MIN_ICON_WINDOW_HEIGHT && <BreathingIcon />}
         <AppText role="heading" variant="title" isCentered>
           {t('notice.title')}
         </AppText>

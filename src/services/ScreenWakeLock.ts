@@ -1,5 +1,5 @@
-/** Has no reference count: useScreenWakeLock is its only caller. */
+/** Has no reference count: `useScreenWakeLock` is its only caller. */
 export interface ScreenWakeLock {
-  acquire(): void;
-  release(): void;
+  acquireLock(): void;
+  releaseLock(): void;
 }

@@ -2,7 +2,7 @@ import type {Unsubscribe} from '../utils/Emitter';
 
 export type AdapterState = 'poweredOn' | 'poweredOff' | 'unsupported';
 
-/** name is null when the device advertises none. */
+/** `name` is null when the device advertises none. */
 export type Strap = {id: string; name: string | null};
 
 export type StrapAdvertisement = Strap & {
@@ -24,7 +24,7 @@ export type ScanListener = {
 };
 
 export type ConnectionListener = {
-  /** Precedes every onPacket and onBatteryLevel call. */
+  /** Precedes every `onPacket` and `onBatteryLevel` call. */
   onConnect(): void;
   /** One raw Heart Rate Measurement notification. */
   onPacket(bytes: Uint8Array): void;

@@ -6,8 +6,8 @@ export type SystemSettingsPage =
 export interface SystemSettings {
   /** Returns BCP 47 tags, most preferred first. */
   getLocales(): string[];
-  /** Applies theme to native views, such as the keyboard and pickers. */
+  /** Applies `theme` to native views, such as the keyboard and pickers. */
   setColorScheme(theme: ThemePreference): void;
-  /** Opens the app's own page where the platform has no link to page. */
+  /** Opens `page`, or the 'app' page when the platform has no URL for `page`. */
   openSettings(page: SystemSettingsPage): Promise<void>;
 }

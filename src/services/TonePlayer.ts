@@ -1,10 +1,10 @@
 import type {Cue} from '../domain/breathing/Cue';
 
 export interface Tone {
-  /** Plays from the start at volume in [0, 1]; settles when playback ends. */
-  play(volume: number): Promise<void>;
+  /** Plays from the start at `volume` in [0, 1]; settles when playback ends. */
+  playTone(volume: number): Promise<void>;
   /** Stops playback and frees the native player. */
-  release(): void;
+  releaseTone(): void;
 }
 
 export interface TonePlayer {

@@ -27,14 +27,14 @@ export class RecordStore {
   }
 
   /**
-   * Commits the result of createCommands atomically. Writes are serialized, so
-   * rows that createCommands reads stay current until the commit. Calling
-   * writeBatch from createCommands deadlocks.
+   * Commits the result of `createCommands` atomically. Writes are serialized, so
+   * rows that `createCommands` reads stay current until the commit. Calling
+   * `writeBatch` from `createCommands` deadlocks.
    */
   writeBatch(
     createCommands: () => SqlCommand[] | Promise<SqlCommand[]>,
   ): Promise<void> {
-    return this.writeQueue.enqueue(async () => {
+    return this.writeQueue.enqueueJob(async () => {
       await this.database.executeBatch(await createCommands());
       this.changeEmitter.emit();
     });

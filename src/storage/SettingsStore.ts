@@ -25,7 +25,7 @@ export class SettingsStore extends ObservableState<SettingsState> {
     this.applyOverrides(JSON.parse(storedJson ?? '{}'));
   }
 
-  /** Applies changes at once. A failed write sets hasWriteFailed. */
+  /** Applies `changes` at once. A failed write sets `hasWriteFailed`. */
   updateSettings = (changes: Partial<Settings>): void => {
     this.applyOverrides({...this.overrides, ...changes});
     this.writeOverrides(this.overrides).catch(error => {
@@ -39,7 +39,7 @@ export class SettingsStore extends ObservableState<SettingsState> {
   dismissWriteFailure = (): void =>
     this.setState({...this.getState(), hasWriteFailed: false});
 
-  /** Restores every default except noticeAcked. Rejects when the write fails. */
+  /** Restores every default except `noticeAcked`. Rejects when the write fails. */
   async resetSettings(): Promise<void> {
     const overrides = {noticeAcked: this.getState().settings.noticeAcked};
     await this.writeOverrides(overrides);
@@ -56,7 +56,7 @@ export class SettingsStore extends ObservableState<SettingsState> {
 
   // Writes are serialized, so that an older value cannot overwrite a newer one.
   private writeOverrides(overrides: Partial<Settings>): Promise<void> {
-    return this.writeQueue.enqueue(() =>
+    return this.writeQueue.enqueueJob(() =>
       this.keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(overrides)),
     );
   }

@@ -5,9 +5,8 @@ import {
   type Tag,
   type Tags,
 } from '../domain/records/Annotation';
-import {createUpsertCommand} from './createUpsertCommand';
 import type {RecordStore} from './RecordStore';
-import type {SqlCommand} from './SqlDatabase';
+import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
 
 const RECORD_TABLES = {reading: 'readings', session: 'sessions'};
 

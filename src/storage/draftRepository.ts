@@ -1,8 +1,7 @@
 import type {Tags} from '../domain/records/Annotation';
 import type {Reading} from '../domain/records/Reading';
-import {createUpsertCommand} from './createUpsertCommand';
 import type {RecordStore} from './RecordStore';
-import type {SqlCommand} from './SqlDatabase';
+import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
 
 /** A finished reading that the user has neither saved nor discarded. */
 export type ReadingDraft = {reading: Reading; tags: Tags};

@@ -28,7 +28,7 @@ export type HistoryEntry = TypedRecord & {tags: Tags};
 
 export type HistoryPage = {entries: HistoryEntry[]; hasMore: boolean};
 
-/** The sort key of a record; id orders records with the same start time. */
+/** The sort key of a record; `id` orders records with the same start time. */
 type Cursor = {startedAtEpochMs: number; id: string};
 
 function createPageClauses(
@@ -65,7 +65,7 @@ function compareNewestFirst(left: Cursor, right: Cursor): number {
   );
 }
 
-/** Returns up to pageSize records that are older than cursor, newest first. */
+/** Returns up to `pageSize` records that are older than `cursor`, newest first. */
 export async function listHistoryPage(
   store: RecordStore,
   filter: HistoryFilter,

@@ -5,13 +5,16 @@ import type {
   ReadingSummary,
 } from '../domain/records/Reading';
 import type {DateRange} from '../domain/time/localDate';
-import {createUpsertCommand} from './createUpsertCommand';
 import type {RecordStore} from './RecordStore';
-import type {SqlCommand, SqlValue} from './SqlDatabase';
+import {
+  createUpsertCommand,
+  type SqlCommand,
+  type SqlValue,
+} from './SqlDatabase';
 
 type ReadingRow = Omit<ReadingSummary, 'shortened'> & {shortened: number};
 
-/** clauses follows the FROM clause, in which the table has the alias record. */
+/** `clauses` is the SQL after FROM; the table has the alias `record`. */
 export async function selectReadings(
   store: RecordStore,
   clauses: string,

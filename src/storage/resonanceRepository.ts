@@ -1,14 +1,13 @@
 import type {ResonanceResult} from '../domain/training/resonance';
-import {createUpsertCommand} from './createUpsertCommand';
 import type {RecordStore} from './RecordStore';
-import type {SqlCommand} from './SqlDatabase';
+import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
 
 type ResonanceRow = Omit<ResonanceResult, 'blocks'> & {blocksJson: string};
 
 export async function findLatestResonanceResult(
   store: RecordStore,
 ): Promise<ResonanceResult | null> {
-  // unixepoch applies the UTC offset in date.
+  // unixepoch applies the UTC offset in `date`.
   const row = await store.selectFirstRow<ResonanceRow>(
     'SELECT * FROM resonanceResults ORDER BY unixepoch(date) DESC LIMIT 1',
   );

@@ -1,12 +1,15 @@
 import type {Session} from '../domain/records/Session';
 import type {DateRange} from '../domain/time/localDate';
-import {createUpsertCommand} from './createUpsertCommand';
 import type {RecordStore} from './RecordStore';
-import type {SqlCommand, SqlValue} from './SqlDatabase';
+import {
+  createUpsertCommand,
+  type SqlCommand,
+  type SqlValue,
+} from './SqlDatabase';
 
 type SessionRow = Omit<Session, 'sensorUsed'> & {sensorUsed: number};
 
-/** clauses follows the FROM clause, in which the table has the alias record. */
+/** `clauses` is the SQL after FROM; the table has the alias `record`. */
 export async function selectSessions(
   store: RecordStore,
   clauses: string,

@@ -1,7 +1,6 @@
 import type {TrainingState} from '../domain/training/trainingProgram';
-import {createUpsertCommand} from './createUpsertCommand';
 import type {RecordStore} from './RecordStore';
-import type {SqlCommand} from './SqlDatabase';
+import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
 
 const INITIAL_TRAINING_STATE: TrainingState = {
   startDate: null,
@@ -10,7 +9,7 @@ const INITIAL_TRAINING_STATE: TrainingState = {
   resonancePaceBpm: null,
 };
 
-export async function getTrainingState(
+export async function loadTrainingState(
   store: RecordStore,
 ): Promise<TrainingState> {
   const row = await store.selectFirstRow<TrainingState>(

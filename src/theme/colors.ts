@@ -4,7 +4,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceVariant: '#EAF8FF',
   track: '#B8E0E7',
-  /** Carries only text and primary. */
+  /** Has 4.5:1 contrast with `text` and `primary` only. */
   tabBar: '#A1C6D0',
   text: '#1B2733',
   textSecondary: '#44566A',

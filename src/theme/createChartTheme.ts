@@ -1,6 +1,6 @@
 import type {CartesianChartTheme} from 'react-native-chart-kit/v2';
 import type {Colors} from './colors';
-import {TEXT_VARIANTS} from './metrics';
+import {TEXT_VARIANTS} from './layoutTokens';
 
 export function createChartTheme(colors: Colors): CartesianChartTheme {
   return {

@@ -1,6 +1,6 @@
 import {Emitter} from './Emitter';
 
-/** Holds immutable state in the form that useSyncExternalStore reads. */
+/** Holds immutable state in the form that `useSyncExternalStore` reads. */
 export class ObservableState<State> {
   private readonly changeEmitter = new Emitter();
   private state: State;

@@ -3,7 +3,7 @@ export function toCountdownSec(remainingMs: number): number {
   return Math.ceil(remainingMs / 1000);
 }
 
-/** Returns the delay until toCountdownSec changes; remainingMs must be positive. */
+/** Returns the delay until `toCountdownSec` changes; `remainingMs` must be positive. */
 export function getMsUntilCountdownTick(remainingMs: number): number {
   return remainingMs - (toCountdownSec(remainingMs) - 1) * 1000;
 }

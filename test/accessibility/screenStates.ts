@@ -10,7 +10,7 @@ import {
   startSweep,
 } from '../support/userActions';
 
-async function openPath(tabName, ...buttonNames) {
+async function navigateToScreen(tabName, ...buttonNames) {
   await openTab(tabName);
   for (const name of buttonNames) {
     await pressButton(name);
@@ -20,36 +20,38 @@ async function openPath(tabName, ...buttonNames) {
 
 /** Opens each screen from Home, given a paired strap and stored records. */
 export const SCREEN_STATES = {
-  Home: () => openPath('Home'),
-  Explanations: () => openPath('Home', 'What do these numbers mean?'),
-  Breathe: () => openPath('Breathe'),
+  Home: () => navigateToScreen('Home'),
+  Explanations: () => navigateToScreen('Home', 'What do these numbers mean?'),
+  Breathe: () => navigateToScreen('Breathe'),
   'Session player': () => connectStrap().then(startBreathing),
-  'Stop confirmation': () => openPath('Breathe', 'Start', 'Close'),
+  'Stop confirmation': () => navigateToScreen('Breathe', 'Start', 'Close'),
   'Session summary': async () => {
     await startBreathing();
     await advanceSeconds(30);
     await pressButton('Stop');
   },
-  'Sensor when connected': () => openPath('Home', 'Strap'),
-  'Sensor when scanning': () => openPath('Home', 'Strap', 'Forget strap'),
-  'Measure setup': () => openPath('Home', 'Measure HRV'),
+  'Sensor when connected': () => navigateToScreen('Home', 'Strap'),
+  'Sensor when scanning': () =>
+    navigateToScreen('Home', 'Strap', 'Forget strap'),
+  'Measure setup': () => navigateToScreen('Home', 'Measure HRV'),
   Measure: () => startRecording(),
   Result: completeReading,
-  Training: () => openPath('Training'),
-  'Coherence Live setup': () => openPath('Training', /^Coherence Live/),
-  'Coherence Live': () => openPath('Training', /^Coherence Live/, 'Start'),
-  'Resonance Finder': () => openPath('Training', /^Resonance Finder/),
+  Training: () => navigateToScreen('Training'),
+  'Coherence Live setup': () => navigateToScreen('Training', /^Coherence Live/),
+  'Coherence Live': () =>
+    navigateToScreen('Training', /^Coherence Live/, 'Start'),
+  'Resonance Finder': () => navigateToScreen('Training', /^Resonance Finder/),
   'Resonance sweep': startSweep,
-  Trends: () => openPath('Trends'),
+  Trends: () => navigateToScreen('Trends'),
   History: async () => {
-    await openPath('Home', 'History');
+    await navigateToScreen('Home', 'History');
     await pressControl('checkbox', 'Dates');
   },
-  'Tag filter': () => openPath('Home', 'History', 'Tag'),
-  'Reading detail': () => openPath('Home', /^RMSSD/),
-  'Session detail': () => openPath('Home', 'History', /^Box/),
-  Export: () => openPath('Settings', /^Export/),
-  Settings: () => openPath('Settings'),
-  'Wellness notice': () => openPath('Settings', 'Wellness notice'),
-  'Delete all data': () => openPath('Settings', 'Delete all data'),
+  'Tag filter': () => navigateToScreen('Home', 'History', 'Tag'),
+  'Reading detail': () => navigateToScreen('Home', /^RMSSD/),
+  'Session detail': () => navigateToScreen('Home', 'History', /^Box/),
+  Export: () => navigateToScreen('Settings', /^Export/),
+  Settings: () => navigateToScreen('Settings'),
+  'Wellness notice': () => navigateToScreen('Settings', 'Wellness notice'),
+  'Delete all data': () => navigateToScreen('Settings', 'Delete all data'),
 };

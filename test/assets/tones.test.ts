@@ -16,11 +16,15 @@ const getPeak = samples =>
 
 // Counts rising zero crossings in the 100 ms after the first note's attack.
 function measurePitchHz(samples) {
-  const window = samples.slice(100 * SAMPLES_PER_MS, 200 * SAMPLES_PER_MS);
+  const sampleWindow = samples.slice(
+    100 * SAMPLES_PER_MS,
+    200 * SAMPLES_PER_MS,
+  );
   return (
     10 *
-    window.filter((sample, index) => sample >= 0 && window[index - 1] < 0)
-      .length
+    sampleWindow.filter(
+      (sample, index) => sample >= 0 && sampleWindow[index - 1] < 0,
+    ).length
   );
 }
 

@@ -14,7 +14,7 @@ function createPreviewDriver(page) {
       await page.locator('main').getByRole('button').click();
     },
 
-    // Unlike runFor, fastForward skips the intermediate animation frames.
+    // Unlike `runFor`, `fastForward` skips the intermediate animation frames.
     async advanceSeconds(durationSec) {
       for (let second = 0; second < durationSec; second++) {
         await page.clock.fastForward(1000);

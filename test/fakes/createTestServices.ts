@@ -22,11 +22,11 @@ function createTonePlayerSpy() {
   const playbacks = [];
   const loadTone = jest.fn(async cue => {
     const tone = {
-      play(volume) {
+      playTone(volume) {
         playbacks.push({cue, volume});
         return new Promise(resolve => setTimeout(resolve, TONE_DURATION_MS));
       },
-      release: () => loadedTones.delete(tone),
+      releaseTone: () => loadedTones.delete(tone),
     };
     loadedTones.add(tone);
     return tone;
@@ -42,10 +42,10 @@ function createTonePlayerSpy() {
 function createWakeLockSpy() {
   return {
     isHeld: false,
-    acquire() {
+    acquireLock() {
       this.isHeld = true;
     },
-    release() {
+    releaseLock() {
       this.isHeld = false;
     },
   };

@@ -1,7 +1,7 @@
 import {LANGUAGES} from '../../src/domain/settings/language';
 import {createLocalization} from '../../src/i18n/createLocalization';
 
-/** Replaces each string of translations with its sorted placeholders. */
+/** Replaces each string of `translations` with its sorted placeholders. */
 function extractPlaceholders(translations) {
   if (typeof translations === 'string') {
     return (translations.match(/{{.*?}}/g) ?? []).sort();

@@ -145,7 +145,7 @@ it('defines every referenced resource', () => {
     path => JSON.stringify(readElements(path)).match(/@\w+\/\w+/g) ?? [],
   );
 
-  // AppCompat defines the abc_ resources.
+  // `AppCompat` defines the abc_ resources.
   expect(
     references.filter(
       name => !definedNames.includes(name) && !name.includes('/abc_'),

@@ -28,11 +28,14 @@ describe('readiness', () => {
   it.each([
     ['Take it easy', [50, 50, 55, 60, 60]],
     ['Rest', [70, 72, 75, 78, 80]],
-  ])('shows "%s" for a baseline of %j ms', async (word, baselineMs) => {
-    await openResult({readings: createDailyReadings(baselineMs)});
+  ])(
+    'shows "%s" for a baseline of %j ms',
+    async (expectedLabel, baselineMs) => {
+      await openResult({readings: createDailyReadings(baselineMs)});
 
-    expect(screen.getByText(word)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
 
   it('shows the baseline band in ms', async () => {
     await openResult({readings: createDailyReadings([25, 25, 50, 100, 100])});

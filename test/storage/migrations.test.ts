@@ -5,7 +5,7 @@ import {findReading} from '../../src/storage/readingRepository';
 import {openRecordStore} from '../../src/storage/RecordStore';
 import {findLatestResonanceResult} from '../../src/storage/resonanceRepository';
 import {findSession} from '../../src/storage/sessionRepository';
-import {getTrainingState} from '../../src/storage/trainingRepository';
+import {loadTrainingState} from '../../src/storage/trainingRepository';
 import {createInMemoryDatabase} from '../fakes/createInMemoryDatabase';
 import {listStoredReadings, seedReadings} from '../support/records';
 
@@ -53,7 +53,7 @@ it.each([
   ],
   [
     'training state',
-    getTrainingState,
+    loadTrainingState,
     {streakDays: 1, lastDoneDate: '2027-01-04', resonancePaceBpm: 5.5},
   ],
   ['resonance result', findLatestResonanceResult, {bestPaceBpm: 5.5}],

@@ -1,2 +1,2 @@
-/** A failure that a test causes on purpose. The test setup does not print it. */
+/** An error that a test injects. setup.ts filters it from `console.warn`. */
 export class InjectedError extends Error {}

@@ -1,7 +1,7 @@
 import {act} from '@testing-library/react-native';
 import {Emitter} from '../../src/utils/Emitter';
 
-/** A Monday. */
+/** The initial value of `Date.now()` in each test; a Monday. */
 export const TEST_START_TIME = new Date('2027-01-04T07:00:00+01:00');
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -29,7 +29,7 @@ export async function setAppState(status) {
   await advanceSeconds(0);
 }
 
-/** Simulates device sleep in the background: only Date.now() advances. */
+/** Simulates device sleep in the background: only `Date.now()` advances. */
 export async function suspendAppUntil(time) {
   await setAppState('background');
   jest.setSystemTime(new Date(time));

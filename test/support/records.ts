@@ -12,7 +12,7 @@ import {saveReading} from '../../src/tasks/records/saveReading';
 import {saveSession} from '../../src/tasks/records/saveSession';
 import {DAY_MS} from './clock';
 
-/** Builds a good reading whose intervals alternate by rmssdMs. */
+/** Builds a good reading whose intervals alternate by `rmssdMs`. */
 export function buildReading({
   rmssdMs = 50,
   daysAgo = 0,
@@ -55,7 +55,7 @@ export function buildSession({
   return {...session, ...overrides};
 }
 
-/** Saves one reading per entry of readingOptions and returns them. */
+/** Saves one reading per entry of `readingOptions` and returns them. */
 export async function seedReadings(store, readingOptions) {
   const readings = [];
   for (const {tags = {}, ...options} of readingOptions) {
@@ -89,7 +89,7 @@ export function listStoredSessions(store) {
   return selectSessions(store, 'ORDER BY startedAtEpochMs');
 }
 
-/** Every block is flagged when bestPaceBpm is null. */
+/** Every block is flagged when `bestPaceBpm` is null. */
 export function seedResonanceResult(store, bestPaceBpm) {
   const blocks = RESONANCE_PACES_BPM.map(paceBpm => ({
     paceBpm,

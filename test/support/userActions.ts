@@ -53,9 +53,9 @@ export async function connectStrap() {
 }
 
 /** Starts a reading with the paired strap and advances to the end of settling. */
-export async function startRecording(length = '1 min') {
+export async function startRecording(lengthLabel = '1 min') {
   await pressButton('Measure HRV');
-  await pressControl('radio', length);
+  await pressControl('radio', lengthLabel);
   await pressButton('Start');
   await advanceSeconds(FIRST_PACKET_DELAY_SEC + 10);
 }

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {extent, sum} from 'simple-statistics';
 import {useLocale} from '../../contexts/LocaleContext';
 import {toHeartRateBpm} from '../../domain/hrv/toHeartRateBpm';
-import {formatDuration} from '../../i18n/formatDuration';
+import {formatDuration} from '../../i18n/textFormat';
 import {AppText} from '../AppText';
 import {Card} from '../layout/Card';
 import {BEAT_PLOT_HEIGHT, BeatPlot, type BeatPoint} from './BeatPlot';
@@ -15,15 +15,15 @@ type Props = {
   /** 'rr' is the tachogram. */
   metric: 'rr' | 'heartRate';
   rrClean: readonly number[];
-  /** Sets the time axis, which correction would shorten. */
+  /** Defines the time axis: `rrClean` sums to less after a missed beat. */
   rrRaw: readonly number[];
   artefactIndexes?: readonly number[];
   gapIndexes?: readonly number[];
-  /** Shows the last LIVE_WINDOW_MS instead of the whole series. */
+  /** Shows the last `LIVE_WINDOW_MS` instead of the whole series. */
   isLive?: boolean;
 };
 
-// The last beat is at the right edge; beats older than windowMs are omitted.
+// The last beat is at the right edge; beats older than `windowMs` are omitted.
 function createBeatPoints(
   {metric, rrClean, rrRaw, artefactIndexes, gapIndexes}: Props,
   windowMs: number,

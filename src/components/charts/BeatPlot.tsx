@@ -2,7 +2,7 @@ import {Fragment} from 'react';
 import Svg, {Line, Path, Text} from 'react-native-svg';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {TEXT_VARIANTS} from '../../theme/metrics';
+import {TEXT_VARIANTS} from '../../theme/layoutTokens';
 
 export const BEAT_PLOT_HEIGHT = 140;
 const MARGIN = {left: 42, right: 6, top: 8, bottom: 24};
@@ -46,7 +46,7 @@ export function BeatPlot({
         `${index === 0 || point.isAfterGap ? 'M' : 'L'}${formatPoint(point)}`,
     )
     .join('');
-  const crossesPath = points
+  const artefactMarkerPath = points
     .filter(point => point.isCorrected)
     .map(point => `M${formatPoint(point)}m-4 -4l8 8m0 -8l-8 8`)
     .join('');
@@ -92,10 +92,10 @@ export function BeatPlot({
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      {crossesPath !== '' && (
+      {artefactMarkerPath !== '' && (
         <Path
           testID="corrected-beats"
-          d={crossesPath}
+          d={artefactMarkerPath}
           stroke={colors.error}
           strokeWidth={2}
         />

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {clamp} from '../../utils/clamp';
+import {clamp} from '../../utils/math';
 
 const BAR_HEIGHT = 10;
 

@@ -3,8 +3,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {ColorName} from '../../theme/colors';
-import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/metrics';
-import {clamp} from '../../utils/clamp';
+import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
+import {clamp} from '../../utils/math';
 import {AppText} from '../AppText';
 
 const BASE_SIZE = 204;
@@ -27,23 +27,27 @@ export function ProgressRing({
   const {fontScale} = useWindowDimensions();
   const size = BASE_SIZE * clamp(fontScale, 1, MAX_CONSTRAINED_FONT_SCALE);
   const center = size / 2;
-  const circle = {
+  const circleProps = {
     cx: center,
     cy: center,
     r: (size - STROKE_WIDTH) / 2,
     strokeWidth: STROKE_WIDTH,
   };
-  const circumference = 2 * Math.PI * circle.r;
+  const circumference = 2 * Math.PI * circleProps.r;
   return (
     <View
       accessible={!isDecorative}
       style={[styles.ring, {width: size, height: size}]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
-          <Circle {...circle} fill={colors.surface} stroke={colors.track} />
+          <Circle
+            {...circleProps}
+            fill={colors.surface}
+            stroke={colors.track}
+          />
           {fraction > 0 && (
             <Circle
-              {...circle}
+              {...circleProps}
               fill="none"
               stroke={colors[color]}
               strokeLinecap="round"

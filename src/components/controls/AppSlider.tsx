@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {MIN_TOUCH_SIZE} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Row} from '../layout/Row';
 
@@ -45,7 +45,7 @@ export function AppSlider({
         accessibilityLabel={label}
         value={value}
         onSlidingStart={setDraggedValue}
-        // A screen reader emits onValueChange without the two sliding events.
+        // A screen reader emits `onValueChange` without the two sliding events.
         onValueChange={draggedValue === null ? onChange : setDraggedValue}
         onSlidingComplete={finishDrag}
         tapToSeek

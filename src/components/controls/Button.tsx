@@ -1,6 +1,10 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {MAX_CONSTRAINED_FONT_SCALE, RADIUS, SPACING} from '../../theme/metrics';
+import {
+  CORNER_RADIUS,
+  MAX_CONSTRAINED_FONT_SCALE,
+  SPACING,
+} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from './Touchable';
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS,
+    borderRadius: CORNER_RADIUS,
     borderWidth: 1,
   },
   flexible: {flexGrow: 1},

@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {MIN_TOUCH_SIZE, SPACING} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from './Touchable';
@@ -11,7 +11,7 @@ type Props = {
   role: 'checkbox' | 'radio' | 'button';
   isSelected: boolean;
   onPress: () => void;
-  /** The accessibility label; defaults to text. */
+  /** The accessibility label; defaults to `text`. */
   label?: string;
   icon?: IconName;
 };

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {ColorName} from '../../theme/colors';
-import {CARD_SHADOW, MIN_TOUCH_SIZE} from '../../theme/metrics';
+import {CARD_SHADOW, MIN_TOUCH_SIZE} from '../../theme/layoutTokens';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from './Touchable';
 

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from './Touchable';

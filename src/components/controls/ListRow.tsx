@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {joinDetails} from '../../i18n/joinDetails';
-import {SPACING} from '../../theme/metrics';
+import {joinDetails} from '../../i18n/textFormat';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Card} from '../layout/Card';
@@ -11,7 +11,7 @@ type Props = {
   icon: IconName;
   title: string;
   subtitle?: string;
-  /** A third line, after detailMarker. */
+  /** A third line, after `detailMarker`. */
   detail?: string;
   detailMarker?: ReactNode;
   onPress: () => void;

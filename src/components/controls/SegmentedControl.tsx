@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {RADIUS, SPACING} from '../../theme/metrics';
+import {CORNER_RADIUS, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Touchable} from './Touchable';
 
@@ -52,6 +52,10 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS},
-  segment: {flexGrow: 1, borderRadius: RADIUS, paddingHorizontal: SPACING.sm},
+  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: CORNER_RADIUS},
+  segment: {
+    flexGrow: 1,
+    borderRadius: CORNER_RADIUS,
+    paddingHorizontal: SPACING.sm,
+  },
 });

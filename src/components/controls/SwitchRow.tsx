@@ -10,7 +10,7 @@ type Props = {
   onChange: (value: boolean) => void;
 };
 
-/** The whole row is the control; the native switch only displays value. */
+/** The whole row is the control; the native switch only displays `value`. */
 export function SwitchRow({label, value, onChange}: Props) {
   const {colors} = useTheme();
   return (

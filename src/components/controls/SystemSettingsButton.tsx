@@ -15,7 +15,7 @@ export function SystemSettingsButton({page}: {page: SystemSettingsPage}) {
         label={t('common.openSettings')}
         icon="cog"
         variant="secondary"
-        onPress={openAction.run}
+        onPress={openAction.runAction}
       />
       {openAction.status === 'failed' && (
         <AppText role="alert" variant="label" color="error" isCentered>

@@ -1,11 +1,11 @@
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {
+  CORNER_RADIUS,
   MIN_TOUCH_SIZE,
-  RADIUS,
   SPACING,
   TEXT_VARIANTS,
-} from '../../theme/metrics';
+} from '../../theme/layoutTokens';
 
 type Props = Omit<TextInputProps, 'style'> & {label: string};
 
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
     padding: SPACING.md,
-    borderRadius: RADIUS,
+    borderRadius: CORNER_RADIUS,
     borderWidth: StyleSheet.hairlineWidth,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },

@@ -5,7 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import {MIN_TOUCH_SIZE} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE} from '../../theme/layoutTokens';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   label: string;

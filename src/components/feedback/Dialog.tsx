@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../contexts/ThemeContext';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Card} from '../layout/Card';
 
@@ -19,7 +19,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Is open for as long as it is mounted. */
+/** A modal that is visible while the component is mounted. */
 export function Dialog({title, message, onDismiss, children}: Props) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();

@@ -32,7 +32,7 @@ export function ExitGuard({onExit, ...dialogText}: Props) {
   );
 }
 
-/** The ExitGuard of a screen that holds data whose write has failed. */
+/** The `ExitGuard` of a screen that holds data whose write has failed. */
 export function UnsavedDataGuard() {
   const {t} = useLocale();
   return (

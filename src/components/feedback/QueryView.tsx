@@ -10,7 +10,7 @@ type Props<Data> = {
   children: (data: Data) => ReactNode;
 };
 
-/** Renders the loading and error states of query, or children with its data. */
+/** Renders the loading and error states of `query`, or `children` with its data. */
 export function QueryView<Data>({query, children}: Props<Data>) {
   const {t} = useLocale();
   switch (query.status) {
@@ -22,7 +22,10 @@ export function QueryView<Data>({query, children}: Props<Data>) {
       );
     case 'failed':
       return (
-        <ErrorNotice message={t('errors.loadFailed')} onRetry={query.retry} />
+        <ErrorNotice
+          message={t('errors.loadFailed')}
+          onRetry={query.retryQuery}
+        />
       );
     case 'loaded':
       return children(query.data);

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Card} from '../layout/Card';
@@ -10,7 +10,7 @@ type Props = {
   icon: IconName;
   title: string;
   message: string;
-  /** The next step, such as a button. */
+  /** Controls that render below `message`. */
   children?: ReactNode;
 };
 

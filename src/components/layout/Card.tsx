@@ -1,12 +1,12 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {CARD_SHADOW, RADIUS, SPACING} from '../../theme/metrics';
+import {CARD_SHADOW, CORNER_RADIUS, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Row} from './Row';
 
 type Props = ViewProps & {
   title?: string;
-  /** Appears beside title. */
+  /** Appears beside `title`. */
   caption?: string;
   isTinted?: boolean;
   /** For children that are full-height controls and need no spacing. */
@@ -52,7 +52,7 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: {
-    borderRadius: RADIUS,
+    borderRadius: CORNER_RADIUS,
     boxShadow: CARD_SHADOW,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

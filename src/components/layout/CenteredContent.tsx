@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
-/** Centers children vertically in the free height of a screen. */
+/** Centers `children` vertically in the free height of a screen. */
 export function CenteredContent({children}: PropsWithChildren) {
   return <View style={styles.container}>{children}</View>;
 }

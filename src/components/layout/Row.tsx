@@ -1,5 +1,5 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
 type Props = ViewProps & {
   /** Pushes the children to both edges, and wraps them when they do not fit. */

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
-import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/metrics';
+import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {IconButton} from '../controls/IconButton';
 
@@ -10,7 +10,7 @@ const BACK_ICONS = {back: 'arrow-left', close: 'close'} as const;
 
 export type ScreenHeaderProps = {
   title: string;
-  /** Both kinds call navigation.goBack. */
+  /** Both kinds call `navigation.goBack`. */
   backButton?: keyof typeof BACK_ICONS;
   headerRight?: ReactNode;
 };

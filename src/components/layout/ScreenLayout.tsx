@@ -2,7 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {type ReactNode, useContext} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {GradientBackground} from './GradientBackground';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {ScreenScrollView} from './ScreenScrollView';
@@ -10,7 +10,7 @@ import {ScreenScrollView} from './ScreenScrollView';
 type Props = Partial<ScreenHeaderProps> & {
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** Pass false when children is a virtualized list. */
+  /** Pass false when `children` is a virtualized list. */
   isScrollable?: boolean;
   children: ReactNode;
 };

@@ -7,7 +7,7 @@ import {
   useRef,
 } from 'react';
 import {Keyboard, ScrollView, StyleSheet} from 'react-native';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
 export function ScreenScrollView({children}: PropsWithChildren) {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -21,7 +21,7 @@ export function ScreenScrollView({children}: PropsWithChildren) {
     }
   }, [navigation]);
 
-  // The viewport shrinks before keyboardDidShow on iOS and after it on Android.
+  // The viewport shrinks before `keyboardDidShow` on iOS and after it on Android.
   useEffect(() => {
     const subscription = Keyboard.addListener(
       'keyboardDidShow',

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 
 const MARKER_SIZE = 20;
@@ -11,7 +11,7 @@ const MIN_MARGIN_MS = 5;
 
 type Props = {rmssdMs: number; lowMs: number; highMs: number};
 
-/** Plots rmssdMs against the baseline band on a horizontal scale. */
+/** Plots `rmssdMs` against the baseline band on a horizontal scale. */
 export function BaselineBand({rmssdMs, lowMs, highMs}: Props) {
   const {t, formatMs, formatNumber} = useLocale();
   const {colors} = useTheme();

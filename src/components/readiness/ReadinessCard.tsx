@@ -3,7 +3,7 @@ import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
 import {MIN_BASELINE_READING_COUNT} from '../../domain/readiness/calculateReadiness';
 import type {ReadingSummary} from '../../domain/records/Reading';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Card} from '../layout/Card';
@@ -15,7 +15,8 @@ type Props = {reading: ReadingSummary; assessment: ReadingAssessment};
 
 export function ReadinessCard({reading, assessment}: Props) {
   const {t} = useLocale();
-  const {readiness, baselineReadingCount, band, usualPosition} = assessment;
+  const {readiness, baselineReadingCount, band, mostFrequentPosition} =
+    assessment;
   const hasLight = readiness !== 'none';
   return (
     <Card>
@@ -42,10 +43,10 @@ export function ReadinessCard({reading, assessment}: Props) {
         </View>
       </Row>
       {band && <BaselineBand rmssdMs={reading.rmssdMs} {...band} />}
-      {usualPosition !== reading.position && (
+      {mostFrequentPosition !== reading.position && (
         <AppText variant="label" color="textSecondary">
           {t('result.positionDiffers', {
-            position: t(`positions.${usualPosition}`),
+            position: t(`positions.${mostFrequentPosition}`),
           })}
         </AppText>
       )}

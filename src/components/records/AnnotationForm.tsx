@@ -12,7 +12,7 @@ import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {TagPicker} from './TagPicker';
 
-// TextInput counts UTF-16 units. Its limit shortens an insertion instead of the
+// `TextInput` counts UTF-16 units. Its limit shortens an insertion instead of the
 // note's end; the extra unit admits a surrogate pair as the last character.
 function getMaxInputLength(note: string): number {
   const remainingLength = MAX_NOTE_LENGTH - getNoteLength(note);

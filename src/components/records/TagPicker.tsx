@@ -7,7 +7,7 @@ import {
   TAG_VALUES,
   type Tags,
 } from '../../domain/records/Annotation';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Chip, ChipGroup} from '../controls/Chip';
 import {Row} from '../layout/Row';

@@ -6,11 +6,11 @@ import {Row} from '../layout/Row';
 
 export function LiveHeartRate() {
   const {t, formatBpm} = useLocale();
-  const value = formatBpm(useHeartRate());
+  const heartRateText = formatBpm(useHeartRate());
   return (
-    <Row accessible aria-label={t('player.heartRate', {value})}>
+    <Row accessible aria-label={t('player.heartRate', {value: heartRateText})}>
       <Icon name="heart" color="error" size={20} />
-      <AppText variant="heading">{value}</AppText>
+      <AppText variant="heading">{heartRateText}</AppText>
     </Row>
   );
 }

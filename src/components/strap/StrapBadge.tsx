@@ -3,7 +3,7 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useObservableState} from '../../hooks/useObservableState';
-import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/metrics';
+import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Row} from '../layout/Row';
@@ -16,18 +16,18 @@ export function StrapBadge() {
   if (connection.status !== 'connected' || connection.batteryPercent === null) {
     return null;
   }
-  const value = formatPercent(connection.batteryPercent);
+  const batteryText = formatPercent(connection.batteryPercent);
   return (
     <Row
       accessible
-      aria-label={t('sensor.battery.level', {value})}
+      aria-label={t('sensor.battery.level', {value: batteryText})}
       style={[styles.badge, {backgroundColor: colors.surfaceVariant}]}>
       <Icon name="bluetooth-connect" size={16} />
       <Icon name="battery" size={16} />
       <AppText
         variant="label"
         maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
-        {value}
+        {batteryText}
       </AppText>
     </Row>
   );

@@ -29,7 +29,7 @@ const STATUS_ICONS: Record<Props['status'], IconName> = {
   receiving: 'check-circle-outline',
 };
 
-function NextStep({status}: Props) {
+function StrapStatusAction({status}: Props) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const connection = useStrapConnection();
@@ -78,7 +78,7 @@ export function StrapStatusCard({status}: Props) {
       icon={STATUS_ICONS[status]}
       title={t(`sensor.states.${status}.title`)}
       message={t(`sensor.states.${status}.message`)}>
-      <NextStep status={status} />
+      <StrapStatusAction status={status} />
     </StatusCard>
   );
 }

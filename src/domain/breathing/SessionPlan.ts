@@ -1,5 +1,5 @@
 import {sum} from 'simple-statistics';
-import {clamp} from '../../utils/clamp';
+import {clamp} from '../../utils/math';
 import type {Session, SessionMode} from '../records/Session';
 import {
   type BreathingPhase,
@@ -14,17 +14,17 @@ import {
   type Protocol,
 } from './protocols';
 
-export const MIN_SESSION_DURATION_MIN = 1;
-export const MAX_SESSION_DURATION_MIN = 30;
+export const MIN_SESSION_DURATION_MINUTES = 1;
+export const MAX_SESSION_DURATION_MINUTES = 30;
 
 type SessionBlock = {protocol: Protocol; durationMs: number};
 
-/** What a session will pace. Only a resonance sweep has several blocks. */
+/** `blocks` has five entries when `mode` is 'resonance', else one. */
 export type SessionPlan = Pick<Session, 'mode' | 'protocolId' | 'paceBpm'> & {
   blocks: SessionBlock[];
 };
 
-/** cycleIndex restarts at 0 in each block. */
+/** `cycleIndex` restarts at 0 in each block. */
 export type PacerPosition = BreathingPhase & {blockIndex: number};
 
 export function createSessionBlock(

@@ -1,5 +1,5 @@
 import {max, min} from 'simple-statistics';
-import {calculateMean} from '../../utils/calculateMean';
+import {calculateMean} from '../../utils/math';
 import {correctArtefacts} from '../hrv/correctArtefacts';
 import {toHeartRateBpm} from '../hrv/toHeartRateBpm';
 
@@ -11,7 +11,7 @@ export type SwingAnalysis = {
   rrClean: number[];
   beatCount: number;
   artefactCount: number;
-  /** Maximum minus minimum heart rate of each usable cycle, by cycleIndex. */
+  /** Maximum minus minimum heart rate of each usable cycle, by `cycleIndex`. */
   cycleSwingsBpm: Map<number, number>;
 };
 
@@ -50,7 +50,7 @@ export function analyzeSwing(
   };
 }
 
-/** Returns null when analyses has no usable cycle. */
+/** Returns null when `analyses` has no usable cycle. */
 export function calculateMeanSwing(
   analyses: readonly SwingAnalysis[],
 ): number | null {

@@ -12,7 +12,7 @@ export type BreathingPhase = {
 };
 
 /**
- * Returns the start of phase number boundaryIndex, counted across cycles.
+ * Returns the start of phase number `boundaryIndex`, counted across cycles.
  * Rounding to whole ms makes 11 cycles at 5.5 per minute exactly 120 s.
  */
 function getPhaseBoundaryMs(protocol: Protocol, boundaryIndex: number): number {
@@ -55,12 +55,15 @@ export function getBreathingPhase(
   };
 }
 
-/** Extends chosenMs to the end of the exhale of the last breath that it begins. */
+/** Extends `requestedDurationMs` to the end of the exhale of the last breath that it begins. */
 export function extendToExhaleEnd(
   protocol: Protocol,
-  chosenMs: number,
+  requestedDurationMs: number,
 ): number {
-  const {cycleIndex} = getBreathingPhase(protocol, chosenMs - 1);
+  const {cycleIndex} = getBreathingPhase(protocol, requestedDurationMs - 1);
   const boundaryIndex = cycleIndex * PHASES.length + PHASES.indexOf('hold2');
-  return Math.max(chosenMs, getPhaseBoundaryMs(protocol, boundaryIndex));
+  return Math.max(
+    requestedDurationMs,
+    getPhaseBoundaryMs(protocol, boundaryIndex),
+  );
 }

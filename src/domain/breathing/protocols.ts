@@ -13,7 +13,7 @@ export const BUILT_IN_PROTOCOL_IDS = [
 ] as const;
 export type BuiltInProtocolId = (typeof BUILT_IN_PROTOCOL_IDS)[number];
 
-/** 'paced' has an equal inhale and exhale at the session's paceBpm. */
+/** 'paced' has an equal inhale and exhale at the session's `paceBpm`. */
 export type ProtocolId = BuiltInProtocolId | 'paced';
 
 export const BUILT_IN_PROTOCOLS: Record<BuiltInProtocolId, Protocol> = {

@@ -5,7 +5,7 @@ import type {DateRange} from '../time/localDate';
 
 export type TaggedReading = ReadingSummary & {tags: Tags};
 
-/** The records of range, oldest first. */
+/** The records of `range`, oldest first. */
 export type ExportData = {
   range: DateRange;
   readings: TaggedReading[];

@@ -9,7 +9,7 @@ export type ReportChart = {
   series: DateSeries;
 };
 
-/** samples must be in date order. Returns null when it is empty. */
+/** `samples` must be in date order. Returns null when it is empty. */
 export function createReportChart(
   metric: ReportChart['metric'],
   samples: readonly DatedValue[],

@@ -40,8 +40,8 @@ function getSuccessiveDifferences(
 }
 
 /**
- * gapIndexes holds the index of the first beat after each signal gap; RMSSD
- * skips the pair that spans a gap. Returns null when rrRaw has fewer than 2
+ * `gapIndexes` holds the index of the first beat after each signal gap; RMSSD
+ * skips the pair that spans a gap. Returns null when `rrRaw` has fewer than 2
  * valid intervals or no pair remains.
  */
 export function analyzeRrIntervals(

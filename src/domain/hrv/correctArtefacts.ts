@@ -1,5 +1,5 @@
 import {median} from 'simple-statistics';
-import {clamp} from '../../utils/clamp';
+import {clamp} from '../../utils/math';
 
 const MIN_RR_MS = 300;
 const MAX_RR_MS = 2000;
@@ -8,7 +8,7 @@ const NEIGHBOR_COUNT = 5;
 
 export type ArtefactCorrection = {rrClean: number[]; artefactIndexes: number[]};
 
-// The window excludes the beat at index and shifts inward at both ends.
+// The window excludes the beat at `index` and shifts inward at both ends.
 function getNeighbors(
   rrIntervalsMs: readonly number[],
   index: number,
@@ -50,7 +50,7 @@ function findValidIndexes(rrRaw: readonly number[]): number[] {
 
 /**
  * Replaces each rejected interval by linear interpolation between its valid
- * neighbors. Returns null when rrRaw has fewer than 2 valid intervals.
+ * neighbors. Returns null when `rrRaw` has fewer than 2 valid intervals.
  */
 export function correctArtefacts(
   rrRaw: readonly number[],

@@ -20,26 +20,28 @@ type AssessedFields = Pick<
 export type ReadingAssessment = {
   readiness: Readiness;
   baselineReadingCount: number;
-  /** Mean ± 0.5 SD as RMSSD; null while readiness is 'none'. */
+  /** Mean ± 0.5 SD as RMSSD; null while `readiness` is 'none'. */
   band: {lowMs: number; highMs: number} | null;
-  /** The baseline's most frequent position; the reading's own wins a tie. */
-  usualPosition: Position;
+  /** The mode of `position` in the baseline; `reading.position` on a tie. */
+  mostFrequentPosition: Position;
 };
 
-function findUsualPosition(
+function findMostFrequentPosition(
   baseline: readonly AssessedFields[],
-  ownPosition: Position,
+  readingPosition: Position,
 ): Position {
   const counts: Record<Position, number> = {lying: 0, sitting: 0, standing: 0};
   baseline.forEach(({position}) => counts[position]++);
   return baseline.reduce(
-    (usualPosition, {position}) =>
-      counts[position] > counts[usualPosition] ? position : usualPosition,
-    ownPosition,
+    (mostFrequentPosition, {position}) =>
+      counts[position] > counts[mostFrequentPosition]
+        ? position
+        : mostFrequentPosition,
+    readingPosition,
   );
 }
 
-/** The baseline is the good and fair candidates of the 30 × 24 h before reading. */
+/** The baseline is the good and fair `candidates` of the 30 × 24 h before `reading`. */
 export function assessReading(
   reading: AssessedFields,
   candidates: readonly AssessedFields[],
@@ -56,9 +58,9 @@ export function assessReading(
     readiness: calculateReadiness(reading.lnRmssd, lnRmssdValues),
     baselineReadingCount: baseline.length,
     band: thresholds && {
-      lowMs: Math.exp(thresholds.greenMin),
-      highMs: Math.exp(thresholds.bandMax),
+      lowMs: Math.exp(thresholds.minGreenLnRmssd),
+      highMs: Math.exp(thresholds.maxBandLnRmssd),
     },
-    usualPosition: findUsualPosition(baseline, reading.position),
+    mostFrequentPosition: findMostFrequentPosition(baseline, reading.position),
   };
 }

@@ -5,17 +5,17 @@ export type Readiness = ReadinessLight | 'none';
 
 export const MIN_BASELINE_READING_COUNT = 5;
 
-// Absorbs rounding in the mean, so that identical readings are green.
+// Exceeds the floating-point error of the mean, so that equal values are green.
 const COMPARISON_TOLERANCE = 1e-9;
 
-/** Bounds in lnRmssd. The baseline band spans greenMin to bandMax. */
+/** Bounds in `lnRmssd`. The baseline band spans `minGreenLnRmssd` to `maxBandLnRmssd`. */
 type ReadinessThresholds = {
-  amberMin: number;
-  greenMin: number;
-  bandMax: number;
+  minAmberLnRmssd: number;
+  minGreenLnRmssd: number;
+  maxBandLnRmssd: number;
 };
 
-/** Returns null for fewer than MIN_BASELINE_READING_COUNT values. */
+/** Returns null for fewer than `MIN_BASELINE_READING_COUNT` values. */
 export function calculateReadinessThresholds(
   baselineLnRmssdValues: readonly number[],
 ): ReadinessThresholds | null {
@@ -25,9 +25,9 @@ export function calculateReadinessThresholds(
   const baselineMean = mean(baselineLnRmssdValues);
   const standardDeviation = sampleStandardDeviation(baselineLnRmssdValues);
   return {
-    amberMin: baselineMean - 1.5 * standardDeviation,
-    greenMin: baselineMean - 0.5 * standardDeviation,
-    bandMax: baselineMean + 0.5 * standardDeviation,
+    minAmberLnRmssd: baselineMean - 1.5 * standardDeviation,
+    minGreenLnRmssd: baselineMean - 0.5 * standardDeviation,
+    maxBandLnRmssd: baselineMean + 0.5 * standardDeviation,
   };
 }
 
@@ -39,10 +39,10 @@ export function calculateReadiness(
   if (!thresholds) {
     return 'none';
   }
-  if (lnRmssd >= thresholds.greenMin - COMPARISON_TOLERANCE) {
+  if (lnRmssd >= thresholds.minGreenLnRmssd - COMPARISON_TOLERANCE) {
     return 'green';
   }
-  return lnRmssd >= thresholds.amberMin - COMPARISON_TOLERANCE
+  return lnRmssd >= thresholds.minAmberLnRmssd - COMPARISON_TOLERANCE
     ? 'amber'
     : 'red';
 }

@@ -13,7 +13,7 @@ export const TAG_VALUES = {
 } as const;
 type TagValue = (typeof TAG_VALUES)[TagKind][number];
 
-/** Whether the values of kind are the numbers 1 to 5. */
+/** Whether the values of `kind` are the numbers 1 to 5. */
 export function isScaleKind(kind: TagKind): kind is 'sleep' | 'stress' {
   return kind === 'sleep' || kind === 'stress';
 }
@@ -33,7 +33,7 @@ export function getNoteLength(note: string): number {
   return Array.from(note).length;
 }
 
-/** Limits note to MAX_NOTE_LENGTH without splitting a surrogate pair. */
+/** Limits note to `MAX_NOTE_LENGTH` without splitting a surrogate pair. */
 export function truncateNote(note: string): string {
   return Array.from(note).slice(0, MAX_NOTE_LENGTH).join('');
 }
@@ -43,7 +43,7 @@ export function toggleTag(tags: Tags, {kind, value}: Tag): Tags {
   return {...tags, [kind]: tags[kind] === value ? undefined : value};
 }
 
-/** Returns the selected tags in the order of TAG_KINDS. */
+/** Returns the selected tags in the order of `TAG_KINDS`. */
 export function listTags(tags: Tags): Tag[] {
   return TAG_KINDS.flatMap(kind => {
     const value = tags[kind];

@@ -16,7 +16,7 @@ export type Reading = RecordTime &
     durationSec: number;
     position: Position;
     rrRaw: number[];
-    /** The index in rrRaw of the first beat after each signal gap. */
+    /** The index in `rrRaw` of the first beat after each signal gap. */
     gapIndexes: number[];
     readiness: Readiness;
     shortened: boolean;

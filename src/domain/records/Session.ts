@@ -18,7 +18,7 @@ export type Session = RecordTime & {
   note: string;
 };
 
-/** Returns the key of the session's name under sessionNames in the translations. */
+/** Returns the key of the session's name under `sessionNames` in the translations. */
 export function getSessionKind({
   mode,
   protocolId,

@@ -20,8 +20,8 @@ type Recording = Pick<
 };
 
 /**
- * Returns null when rrRaw covers too little of recordedMs or cannot be
- * analyzed. readiness is 'none' until the reading is saved.
+ * Returns null when `rrRaw` covers too little of `recordedMs` or cannot be
+ * analyzed. `readiness` is 'none' until the reading is saved.
  */
 export function createReading({
   recordedMs,

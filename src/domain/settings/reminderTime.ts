@@ -1,30 +1,24 @@
-import {
-  addLocalDays,
-  parseLocalDate,
-  toLocalDate,
-  type LocalDate,
-} from '../time/localDate';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+import {addLocalDays, type LocalDate, toLocalDate} from '../time/localDate';
 
 export const DEFAULT_REMINDER_TIME = '08:00';
 const SCHEDULED_DAY_COUNT = 30;
 
-/** Returns the local time of date as HH:mm. */
+/** Returns the local time of `date` as HH:mm. */
 export function toReminderTime(date: Date): string {
-  return [date.getHours(), date.getMinutes()]
-    .map(value => String(value).padStart(2, '0'))
-    .join(':');
+  return lightFormat(date, 'HH:mm');
 }
 
-/** A reminderTime that DST skips on localDate moves forward by the DST offset. */
+/** A `reminderTime` that DST skips on `localDate` moves forward by the DST offset. */
 export function getReminderDate(
   reminderTime: string,
   localDate: LocalDate,
 ): Date {
-  const [hour, minute] = reminderTime.split(':').map(Number);
-  return new Date(parseLocalDate(localDate).setHours(hour, minute));
+  return parseISO(`${localDate}T${reminderTime}`);
 }
 
-/** Returns the next SCHEDULED_DAY_COUNT occurrences of reminderTime after nowMs. */
+/** Returns the next `SCHEDULED_DAY_COUNT` occurrences of `reminderTime` after `nowMs`. */
 export function listReminderTimestamps(
   reminderTime: string,
   nowMs: number,

@@ -12,7 +12,7 @@ const UINT16_HEART_RATE_FLAG = 0x01;
 const ENERGY_EXPENDED_FLAG = 0x08;
 export const RR_INTERVALS_FLAG = 0x10;
 
-/** Returns null when bytes ends before the fields that its flags declare. */
+/** Returns null when `bytes` ends before the fields that its flags declare. */
 export function parseHeartRateMeasurement(
   bytes: Uint8Array,
 ): HeartRateMeasurement | null {

@@ -13,7 +13,7 @@ export function toLocalDate(date: Date | number): LocalDate {
   return formatISO(date, {representation: 'date'});
 }
 
-/** Returns the start of localDate in the current time zone. */
+/** Returns the start of `localDate` in the current time zone. */
 export function parseLocalDate(localDate: LocalDate): Date {
   return parseISO(localDate);
 }
@@ -25,7 +25,7 @@ export function addLocalDays(
   return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
 }
 
-/** The result is negative when endDate precedes startDate. */
+/** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(
   startDate: LocalDate,
   endDate: LocalDate,
@@ -36,7 +36,7 @@ export function countDaysBetween(
   );
 }
 
-/** Returns the dayCount dates that end on endDate. */
+/** Returns the `dayCount` dates that end on `endDate`. */
 export function getTrailingRange(
   endDate: LocalDate,
   dayCount: number,

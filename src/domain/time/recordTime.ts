@@ -21,7 +21,7 @@ export function createRecordTime(epochMs: number): RecordTime {
   };
 }
 
-/** Returns a Date for display whose local fields equal those of startedAt. */
+/** Returns a Date for display whose local fields equal those of `startedAt`. */
 export function parseWallClockTime(startedAt: string): Date {
   return parseISO(startedAt.slice(0, 'yyyy-MM-ddTHH:mm:ss'.length));
 }

@@ -9,7 +9,7 @@ import {DEFAULT_PACE_BPM} from './trainingProgram';
 
 export const RESONANCE_PACES_BPM = [4.5, 5, 5.5, 6, 6.5];
 
-const BLOCK_DURATION_MIN = 2;
+const BLOCK_DURATION_MINUTES = 2;
 const MAX_ARTEFACT_PERCENT = 10;
 // Means of equal swings over different cycle counts can differ by rounding.
 const TIE_TOLERANCE_BPM = 1e-9;
@@ -29,7 +29,7 @@ export type SweepEvaluation = {
 export type ResonanceResult = SweepEvaluation & {
   id: string;
   sessionId: string;
-  /** The startedAt of the session. */
+  /** The `startedAt` of the session. */
   date: string;
 };
 
@@ -38,7 +38,7 @@ export const RESONANCE_PLAN: SessionPlan = {
   protocolId: 'paced',
   paceBpm: mean(RESONANCE_PACES_BPM),
   blocks: RESONANCE_PACES_BPM.map(paceBpm =>
-    createSessionBlock(createPacedProtocol(paceBpm), BLOCK_DURATION_MIN),
+    createSessionBlock(createPacedProtocol(paceBpm), BLOCK_DURATION_MINUTES),
   ),
 };
 
@@ -46,7 +46,7 @@ function evaluateBlock(
   paceBpm: number,
   analysis: SwingAnalysis,
 ): ResonanceBlock {
-  const cycleCount = paceBpm * BLOCK_DURATION_MIN;
+  const cycleCount = paceBpm * BLOCK_DURATION_MINUTES;
   const hasTooManyArtefacts =
     analysis.artefactCount * 100 > MAX_ARTEFACT_PERCENT * analysis.beatCount;
   const hasTooFewCycles = analysis.cycleSwingsBpm.size < cycleCount / 2;
@@ -57,7 +57,7 @@ function evaluateBlock(
   };
 }
 
-// A tie goes to the pace nearest DEFAULT_PACE_BPM, then to the slower one.
+// A tie goes to the pace nearest `DEFAULT_PACE_BPM`, then to the slower one.
 function selectBestPace(blocks: readonly ResonanceBlock[]): number | null {
   const getSwingBpm = (block: ResonanceBlock) => block.meanSwingBpm ?? 0;
   const getDistanceBpm = (paceBpm: number) =>
@@ -74,7 +74,7 @@ function selectBestPace(blocks: readonly ResonanceBlock[]): number | null {
   return bestPacesBpm[0] ?? null;
 }
 
-/** blockAnalyses has one entry per block of RESONANCE_PLAN. */
+/** `blockAnalyses` has one entry per block of `RESONANCE_PLAN`. */
 export function evaluateSweep(
   blockAnalyses: readonly SwingAnalysis[],
 ): SweepEvaluation {

@@ -2,26 +2,26 @@ import {sum} from 'simple-statistics';
 import type {Session} from '../records/Session';
 import {countDaysBetween, type LocalDate} from '../time/localDate';
 
-const FIRST_WEEK_GOAL_MIN = 5;
-const MAX_GOAL_MIN = 20;
+const FIRST_WEEK_GOAL_MINUTES = 5;
+const MAX_GOAL_MINUTES = 20;
 export const DEFAULT_PACE_BPM = 6;
 
 export type TrainingState = {
   /** The date of the first saved training session. */
   startDate: LocalDate | null;
-  /** The length of the streak that ends on lastDoneDate. */
+  /** The length of the streak that ends on `lastDoneDate`. */
   streakDays: number;
   lastDoneDate: LocalDate | null;
   resonancePaceBpm: number | null;
 };
 
-/** The program as it stands on one date. */
+/** The goal, streak and pace that `getTrainingProgress` derives for one date. */
 export type TrainingProgress = {
   /** 0 in the first week. */
   weekIndex: number;
   goalMin: number;
   /** Whole minutes, rounded down. */
-  doneMin: number;
+  completedMinutes: number;
   /** In [0, 1]. */
   goalFraction: number;
   /** Remains true after the date's sessions are deleted. */
@@ -41,42 +41,49 @@ export function sumTrainingSec(sessions: readonly Session[]): number {
   );
 }
 
-/** doneSec is the total duration of the training sessions of date. */
+/** `completedSec` is the total duration of the training sessions of `date`. */
 export function getTrainingProgress(
   state: TrainingState,
   date: LocalDate,
-  doneSec: number,
+  completedSec: number,
 ): TrainingProgress {
-  // date precedes startDate or lastDoneDate after a UTC offset decrease.
+  // `date` precedes `startDate` or `lastDoneDate` after a UTC offset decrease.
   const dayIndex = Math.max(countDaysBetween(state.startDate ?? date, date), 0);
   const isStreakActive =
     state.lastDoneDate !== null &&
     countDaysBetween(state.lastDoneDate, date) <= 1;
   const weekIndex = Math.floor(dayIndex / 7);
-  const goalMin = Math.min(FIRST_WEEK_GOAL_MIN + weekIndex, MAX_GOAL_MIN);
-  const doneMin = Math.floor(doneSec / 60);
-  const isGoalMet = doneMin >= goalMin || state.lastDoneDate === date;
+  const goalMin = Math.min(
+    FIRST_WEEK_GOAL_MINUTES + weekIndex,
+    MAX_GOAL_MINUTES,
+  );
+  const completedMinutes = Math.floor(completedSec / 60);
+  const isGoalMet = completedMinutes >= goalMin || state.lastDoneDate === date;
   return {
     weekIndex,
     goalMin,
-    doneMin,
-    goalFraction: isGoalMet ? 1 : doneSec / (goalMin * 60),
+    completedMinutes,
+    goalFraction: isGoalMet ? 1 : completedSec / (goalMin * 60),
     isGoalMet,
     streakDays: isStreakActive ? state.streakDays : 0,
-    nextSessionMin: isGoalMet ? goalMin : goalMin - doneMin,
+    nextSessionMin: isGoalMet ? goalMin : goalMin - completedMinutes,
     paceBpm: state.resonancePaceBpm ?? DEFAULT_PACE_BPM,
     isResonancePace: state.resonancePaceBpm !== null,
   };
 }
 
-/** Returns the state once the training sessions of date total doneSec. */
-export function creditTrainingTime(
+/** Returns the state once the training sessions of `date` total `completedSec`. */
+export function updateTrainingStreak(
   state: TrainingState,
   date: LocalDate,
-  doneSec: number,
+  completedSec: number,
 ): TrainingState {
   const startDate = state.startDate ?? date;
-  const {isGoalMet, streakDays} = getTrainingProgress(state, date, doneSec);
+  const {isGoalMet, streakDays} = getTrainingProgress(
+    state,
+    date,
+    completedSec,
+  );
   const isNewDate = state.lastDoneDate === null || date > state.lastDoneDate;
   return isGoalMet && isNewDate
     ? {...state, startDate, streakDays: streakDays + 1, lastDoneDate: date}

@@ -17,7 +17,7 @@ export type TimeOfDayComparison = {
 
 export type TagComparison = {
   overall: RmssdGroup;
-  /** One entry per tag value in use. withoutTag includes untagged readings. */
+  /** One entry per tag value in use. `withoutTag` includes untagged readings. */
   impacts: {tag: Tag; withTag: RmssdGroup; withoutTag: RmssdGroup}[];
 };
 
@@ -53,7 +53,7 @@ export function compareTimesOfDay(
   };
 }
 
-/** hourTotals supplies the overall total: it counts each reading once. */
+/** `hourTotals` supplies the overall total: it counts each reading once. */
 export function compareTags(
   tagTotals: readonly TagTotal[],
   hourTotals: readonly HourTotal[],

@@ -1,4 +1,4 @@
-import {calculateMean} from '../../utils/calculateMean';
+import {calculateMean} from '../../utils/math';
 import {
   addLocalDays,
   countDaysBetween,
@@ -13,7 +13,7 @@ export type DatedValue = {localDate: LocalDate; value: number};
 export type DateSeries = {
   /** The number of consecutive dates that each point covers. */
   daysPerPoint: number;
-  /** value is the mean of the point's samples, or null for a gap. */
+  /** `value` is the mean of the point's samples, or null for a gap. */
   points: {localDate: LocalDate; value: number | null}[];
 };
 

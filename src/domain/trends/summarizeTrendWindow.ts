@@ -1,4 +1,4 @@
-import {calculateMean} from '../../utils/calculateMean';
+import {calculateMean} from '../../utils/math';
 import type {ReadinessLight} from '../readiness/calculateReadiness';
 import {isReliableReading, type ReadingSummary} from '../records/Reading';
 import type {DateRange} from '../time/localDate';
@@ -28,7 +28,7 @@ export function getNearestLight(readinessScore: number): ReadinessLight {
   return score === READINESS_SCORES.amber ? 'amber' : 'red';
 }
 
-/** Summarizes the good and fair readings, all of which must lie within range. */
+/** Summarizes the good and fair readings, all of which must lie within `range`. */
 export function summarizeTrendWindow(
   readings: readonly ReadingSummary[],
   range: DateRange,

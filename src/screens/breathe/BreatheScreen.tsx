@@ -8,9 +8,9 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import {BUILT_IN_PROTOCOL_IDS} from '../../domain/breathing/protocols';
 import {createProtocolPlan} from '../../domain/breathing/SessionPlan';
-import {joinDetails} from '../../i18n/joinDetails';
+import {joinDetails} from '../../i18n/textFormat';
 import type {TabScreenProps} from '../../navigation/routes';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 import {DurationPicker} from './DurationPicker';
 import {ProtocolCard} from './ProtocolCard';
 

@@ -4,8 +4,8 @@ import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Row';
 import {useLocale} from '../../contexts/LocaleContext';
 import {
-  MAX_SESSION_DURATION_MIN,
-  MIN_SESSION_DURATION_MIN,
+  MAX_SESSION_DURATION_MINUTES,
+  MIN_SESSION_DURATION_MINUTES,
 } from '../../domain/breathing/SessionPlan';
 
 type Props = {durationMin: number; onChange: (durationMin: number) => void};
@@ -16,8 +16,8 @@ export function DurationPicker({durationMin, onChange}: Props) {
     <AppSlider
       label={t('breathe.duration')}
       value={durationMin}
-      minimumValue={MIN_SESSION_DURATION_MIN}
-      maximumValue={MAX_SESSION_DURATION_MIN}
+      minimumValue={MIN_SESSION_DURATION_MINUTES}
+      maximumValue={MAX_SESSION_DURATION_MINUTES}
       step={1}
       onChange={onChange}
       renderValue={displayedMin => (
@@ -26,7 +26,7 @@ export function DurationPicker({durationMin, onChange}: Props) {
             icon="minus"
             label={t('breathe.decreaseDuration')}
             background="surfaceVariant"
-            isDisabled={durationMin <= MIN_SESSION_DURATION_MIN}
+            isDisabled={durationMin <= MIN_SESSION_DURATION_MINUTES}
             onPress={() => onChange(durationMin - 1)}
           />
           <AppText variant="bodyBold">{formatMinutes(displayedMin)}</AppText>
@@ -34,7 +34,7 @@ export function DurationPicker({durationMin, onChange}: Props) {
             icon="plus"
             label={t('breathe.increaseDuration')}
             background="surfaceVariant"
-            isDisabled={durationMin >= MAX_SESSION_DURATION_MIN}
+            isDisabled={durationMin >= MAX_SESSION_DURATION_MINUTES}
             onPress={() => onChange(durationMin + 1)}
           />
         </Row>

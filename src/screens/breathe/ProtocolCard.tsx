@@ -12,7 +12,7 @@ import {
   BUILT_IN_PROTOCOLS,
   type BuiltInProtocolId,
 } from '../../domain/breathing/protocols';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
 type Props = {
   protocolId: BuiltInProtocolId;

@@ -1,7 +1,7 @@
 import {BeatChart} from '../../components/charts/BeatChart';
 import {
   createPacedPlan,
-  MAX_SESSION_DURATION_MIN,
+  MAX_SESSION_DURATION_MINUTES,
 } from '../../domain/breathing/SessionPlan';
 import {useBreathingSession} from '../../hooks/useBreathingSession';
 import {useObservableState} from '../../hooks/useObservableState';
@@ -20,7 +20,7 @@ type Props = {paceBpm: number; onSaved: (sessionId: string) => void};
 
 export function CoherenceLivePlayer({paceBpm, onSaved}: Props) {
   const session = useBreathingSession(
-    createPacedPlan('free', paceBpm, MAX_SESSION_DURATION_MIN),
+    createPacedPlan('free', paceBpm, MAX_SESSION_DURATION_MINUTES),
   );
   return (
     <SessionPlayer

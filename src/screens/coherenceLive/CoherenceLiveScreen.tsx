@@ -12,7 +12,7 @@ import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useStrapLease} from '../../hooks/useStrapLease';
 import {useStrapStatus} from '../../hooks/useStrapStatus';
 import type {StackScreenProps} from '../../navigation/routes';
-import {getTrainingState} from '../../storage/trainingRepository';
+import {loadTrainingState} from '../../storage/trainingRepository';
 import {CoherenceLivePlayer} from './CoherenceLivePlayer';
 
 export function CoherenceLiveScreen({
@@ -20,7 +20,7 @@ export function CoherenceLiveScreen({
 }: StackScreenProps<'CoherenceLive'>) {
   const {t, formatNumber} = useLocale();
   const strapStatus = useStrapStatus();
-  const trainingQuery = useRecordQuery(getTrainingState);
+  const trainingQuery = useRecordQuery(loadTrainingState);
   const [selectedPaceBpm, setSelectedPaceBpm] = useState<number | null>(null);
   const [isStarted, setIsStarted] = useState(false);
   useStrapLease();

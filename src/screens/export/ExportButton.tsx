@@ -7,7 +7,7 @@ import {useRecordStore} from '../../contexts/RecordStoreContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {exportCsv, exportPdf} from '../../tasks/export/exportFiles';
-import type {ExportPreview} from '../../tasks/export/loadExportPreview';
+import type {ExportPreview} from '../../tasks/queries/loadExportPreview';
 import {getChartTitle} from './ReportChartCard';
 
 type Props = {preview: ExportPreview; chartRef: RefObject<View | null>};
@@ -36,7 +36,10 @@ export function ExportButton({
 
   if (exportAction.status === 'failed' && isExportable) {
     return (
-      <ErrorNotice message={t('export.failed')} onRetry={exportAction.retry} />
+      <ErrorNotice
+        message={t('export.failed')}
+        onRetry={exportAction.retryAction}
+      />
     );
   }
   const isPending = exportAction.status === 'pending';
@@ -50,7 +53,7 @@ export function ExportButton({
       icon="export-variant"
       isBusy={isPending}
       isDisabled={!isExportable}
-      onPress={exportAction.run}
+      onPress={exportAction.runAction}
     />
   );
 }

@@ -15,7 +15,7 @@ import {
 } from '../../domain/export/ExportData';
 import type {DateRange} from '../../domain/time/localDate';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {loadExportPreview} from '../../tasks/export/loadExportPreview';
+import {loadExportPreview} from '../../tasks/queries/loadExportPreview';
 import {ExportButton} from './ExportButton';
 import {ReportChartCard} from './ReportChartCard';
 

@@ -10,7 +10,7 @@ import {useLocale} from '../../contexts/LocaleContext';
 import type {Tag} from '../../domain/records/Annotation';
 import {getTrailingRange, toLocalDate} from '../../domain/time/localDate';
 import type {HistoryFilter} from '../../storage/historyRepository';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
 const RECORD_TYPES = ['all', 'reading', 'session'] as const;
 const INITIAL_RANGE_DAY_COUNT = 30;

@@ -7,8 +7,7 @@ import {listTags} from '../../domain/records/Annotation';
 import {isReliableReading} from '../../domain/records/Reading';
 import {getSessionKind} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
-import {formatDuration} from '../../i18n/formatDuration';
-import {joinDetails} from '../../i18n/joinDetails';
+import {formatDuration, joinDetails} from '../../i18n/textFormat';
 import type {HistoryEntry} from '../../storage/historyRepository';
 
 function HistoryRowView({

@@ -50,7 +50,7 @@ export function HistoryScreen({navigation}: StackScreenProps<'History'>) {
         data={query.status === 'loaded' ? query.data.entries : null}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
-        onEndReached={() => nextPageAction.run()}
+        onEndReached={() => nextPageAction.runAction()}
         // In viewport heights. The default is 2 px, at which scrolling stalls.
         onEndReachedThreshold={2}
         contentContainerStyle={screenStyles.content}
@@ -85,7 +85,7 @@ export function HistoryScreen({navigation}: StackScreenProps<'History'>) {
           nextPageAction.status === 'failed' ? (
             <ErrorNotice
               message={t('errors.loadFailed')}
-              onRetry={nextPageAction.retry}
+              onRetry={nextPageAction.retryAction}
             />
           ) : null
         }

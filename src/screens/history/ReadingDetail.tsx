@@ -6,7 +6,7 @@ import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {findTags} from '../../storage/annotationRepository';
 import {findReading} from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
-import {loadReadingAssessment} from '../../tasks/records/loadReadingAssessment';
+import {loadReadingAssessment} from '../../tasks/queries/loadReadingAssessment';
 
 async function loadReadingDetail(store: RecordStore, readingId: string) {
   const reading = await findReading(store, readingId);

@@ -41,7 +41,7 @@ export function RecordDetailScreen({
         deleteAction.status === 'failed' && (
           <ErrorNotice
             message={t('errors.deleteFailed')}
-            onRetry={deleteAction.retry}
+            onRetry={deleteAction.retryAction}
           />
         )
       }>
@@ -56,7 +56,7 @@ export function RecordDetailScreen({
           message={t(`history.${recordType}.deleteMessage`)}
           confirmLabel={t('common.delete')}
           isDestructive
-          onConfirm={deleteAction.run}
+          onConfirm={deleteAction.runAction}
           onCancel={() => setIsConfirmationOpen(false)}
         />
       )}

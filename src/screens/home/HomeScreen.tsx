@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {AppText} from '../../components/AppText';
-import {BreathEmblem} from '../../components/BreathEmblem';
+import {BreathingIcon} from '../../components/BreathingIcon';
 import {IconButton} from '../../components/controls/IconButton';
 import {ExplanationButton} from '../../components/feedback/ExplanationButton';
 import {QueryView} from '../../components/feedback/QueryView';
@@ -15,7 +15,7 @@ import {useLocalDate} from '../../hooks/useLocalDate';
 import {useObservableStatus} from '../../hooks/useObservableState';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import type {TabScreenProps} from '../../navigation/routes';
-import {loadHomeSummary} from '../../tasks/records/loadHomeSummary';
+import {loadHomeSummary} from '../../tasks/queries/loadHomeSummary';
 import {HomeActions} from './HomeActions';
 import {LastReadingCard} from './LastReadingCard';
 import {ReadinessRing} from './ReadinessRing';
@@ -63,19 +63,19 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
                   today={today}
                 />
                 <StreakCard
-                  streakDays={summary.training.streakDays}
+                  streakDays={summary.trainingProgress.streakDays}
                   onPress={openTraining}
                 />
               </StatRow>
               <TrainingGoalCard
-                training={summary.training}
+                trainingProgress={summary.trainingProgress}
                 onPress={openTraining}
               />
               <ExplanationButton terms={['rmssd', 'baseline']} />
             </>
           ) : (
             <CenteredContent>
-              <BreathEmblem />
+              <BreathingIcon />
               <AppText variant="heading" isCentered>
                 {t('home.empty')}
               </AppText>

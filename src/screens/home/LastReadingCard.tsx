@@ -7,8 +7,7 @@ import {
 } from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
 import {parseWallClockTime} from '../../domain/time/recordTime';
-import {MISSING_VALUE} from '../../i18n/createFormatters';
-import {joinDetails} from '../../i18n/joinDetails';
+import {joinDetails, MISSING_VALUE} from '../../i18n/textFormat';
 
 type Props = {reading: ReadingSummary | null; today: LocalDate};
 
@@ -25,7 +24,7 @@ export function LastReadingCard({reading, today}: Props) {
     );
   }
   const startedAt = parseWallClockTime(reading.startedAt);
-  const time =
+  const startedAtText =
     reading.localDate === today
       ? t('home.todayAt', {time: formatTime(startedAt)})
       : formatDate(startedAt);
@@ -40,7 +39,7 @@ export function LastReadingCard({reading, today}: Props) {
         })
       }
       label={joinDetails(
-        t('home.lastReading', {time}),
+        t('home.lastReading', {time: startedAtText}),
         !isReliableReading(reading) && t('result.poorSignalShort'),
       )}
     />

@@ -6,7 +6,7 @@ import {
 } from '../../components/readiness/ReadinessShape';
 import {useLocale} from '../../contexts/LocaleContext';
 import {MIN_BASELINE_READING_COUNT} from '../../domain/readiness/calculateReadiness';
-import type {HomeSummary} from '../../tasks/records/loadHomeSummary';
+import type {HomeSummary} from '../../tasks/queries/loadHomeSummary';
 
 // Longer words do not fit the ring at the headline size.
 const MAX_HEADLINE_LENGTH = 7;
@@ -47,13 +47,15 @@ export function ReadinessRing({summary}: {summary: HomeSummary}) {
     );
   }
 
-  const word = t(`readiness.${readiness}.word`);
+  const readinessLabel = t(`readiness.${readiness}.word`);
   return (
     <ProgressRing fraction={1} color={READINESS_COLORS[readiness]}>
       <ReadinessShape light={readiness} size={28} />
       <RingText
-        variant={word.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}>
-        {word}
+        variant={
+          readinessLabel.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'
+        }>
+        {readinessLabel}
       </RingText>
       <RingText variant="label" color="textSecondary">
         {t(`readiness.${readiness}.detail`)}

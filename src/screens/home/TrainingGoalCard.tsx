@@ -7,32 +7,32 @@ import {Row} from '../../components/layout/Row';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
 
-type Props = {training: TrainingProgress; onPress: () => void};
+type Props = {trainingProgress: TrainingProgress; onPress: () => void};
 
-export function TrainingGoalCard({training, onPress}: Props) {
+export function TrainingGoalCard({trainingProgress, onPress}: Props) {
   const {t, formatMinutes, formatNumber} = useLocale();
   const title = t('training.today');
-  const progress = t('training.progress', {
-    done: formatNumber(training.doneMin),
-    goal: formatMinutes(training.goalMin),
+  const progressText = t('training.progress', {
+    done: formatNumber(trainingProgress.completedMinutes),
+    goal: formatMinutes(trainingProgress.goalMin),
   });
   return (
-    <Touchable label={`${title}, ${progress}`} onPress={onPress}>
+    <Touchable label={`${title}, ${progressText}`} onPress={onPress}>
       <Card>
         <Row isJustified>
           <AppText variant="bodyBold">{title}</AppText>
           <Row>
             <AppText variant="label" color="textSecondary">
-              {progress}
+              {progressText}
             </AppText>
-            {training.isGoalMet ? (
+            {trainingProgress.isGoalMet ? (
               <Icon name="check-circle" size={20} color="success" />
             ) : (
               <Icon name="chevron-right" size={20} color="textSecondary" />
             )}
           </Row>
         </Row>
-        <ProgressBar label={title} fraction={training.goalFraction} />
+        <ProgressBar label={title} fraction={trainingProgress.goalFraction} />
       </Card>
     </Touchable>
   );

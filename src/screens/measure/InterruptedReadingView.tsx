@@ -8,7 +8,7 @@ import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useRecordStore} from '../../contexts/RecordStoreContext';
 import type {Reading} from '../../domain/records/Reading';
-import {formatDuration} from '../../i18n/formatDuration';
+import {formatDuration} from '../../i18n/textFormat';
 import {deleteDraft, saveDraft} from '../../storage/draftRepository';
 import {logError} from '../../utils/logError';
 

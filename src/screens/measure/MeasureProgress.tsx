@@ -10,8 +10,7 @@ import {StatCard, StatRow} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {classifyLiveBeats} from '../../domain/hrv/classifyLiveBeats';
 import {useHeartRate} from '../../hooks/useHeartRate';
-import {MISSING_VALUE} from '../../i18n/createFormatters';
-import {formatDuration} from '../../i18n/formatDuration';
+import {formatDuration, MISSING_VALUE} from '../../i18n/textFormat';
 import type {
   ActiveReadingState,
   ReadingOptions,
@@ -27,14 +26,14 @@ export function MeasureProgress({state, options}: Props) {
     () => classifyLiveBeats(rrRaw),
     [rrRaw],
   );
-  const time = formatSeconds(state.stageRemainingSec);
+  const remainingTimeText = formatSeconds(state.stageRemainingSec);
 
   return (
     <>
       <ProgressRing fraction={1 - recordingRemainingSec / options.lengthSec}>
         <RingText color="textSecondary">
           {stage === 'settling'
-            ? t('measure.settling', {time})
+            ? t('measure.settling', {time: remainingTimeText})
             : t('units.timeLeft', {
                 time: formatDuration(recordingRemainingSec),
               })}
@@ -51,7 +50,7 @@ export function MeasureProgress({state, options}: Props) {
         <StatusCard
           icon="access-point-off"
           title={t('measure.reconnectingTitle')}
-          message={t('measure.reconnectingMessage', {time})}
+          message={t('measure.reconnectingMessage', {time: remainingTimeText})}
         />
       ) : (
         <AppText isCentered>

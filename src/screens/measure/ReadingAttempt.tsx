@@ -8,10 +8,10 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {Reading} from '../../domain/records/Reading';
 import {useCuePlayer} from '../../hooks/useCuePlayer';
-import {useReadingRecorder} from '../../hooks/useReadingRecorder';
 import type {ReadingOptions} from '../../tasks/reading/ReadingRecorder';
 import {ActiveReadingView} from './ActiveReadingView';
 import {InterruptedReadingView} from './InterruptedReadingView';
+import {useReadingRecorder} from './useReadingRecorder';
 
 type Props = {
   options: ReadingOptions;

@@ -7,10 +7,9 @@ import type {
   ResonanceBlock,
   ResonanceResult,
 } from '../../domain/training/resonance';
-import {MISSING_VALUE} from '../../i18n/createFormatters';
-import {joinDetails} from '../../i18n/joinDetails';
+import {joinDetails, MISSING_VALUE} from '../../i18n/textFormat';
 import {createChartTheme} from '../../theme/createChartTheme';
-import {TEXT_VARIANTS} from '../../theme/metrics';
+import {TEXT_VARIANTS} from '../../theme/layoutTokens';
 
 const CHART_HEIGHT = 230;
 // Leaves space for two lines of text above the tallest bar.

@@ -10,13 +10,13 @@ import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useStrapNavigation} from '../../hooks/useStrapNavigation';
 import type {RecordStore} from '../../storage/RecordStore';
 import {findLatestResonanceResult} from '../../storage/resonanceRepository';
-import {getTrainingState} from '../../storage/trainingRepository';
-import {saveResonancePace} from '../../tasks/training/saveResonancePace';
+import {loadTrainingState} from '../../storage/trainingRepository';
+import {saveResonancePace} from '../../tasks/records/saveResonancePace';
 import {ResonanceResultCard} from './ResonanceResultCard';
 
 async function loadLatestSweep(store: RecordStore) {
   const result = await findLatestResonanceResult(store);
-  const {resonancePaceBpm} = await getTrainingState(store);
+  const {resonancePaceBpm} = await loadTrainingState(store);
   return (
     result && {
       result,
@@ -35,7 +35,7 @@ export function ResonanceFinderScreen() {
     saveResonancePace(store, paceBpm),
   );
   const sweep = query.status === 'loaded' ? query.data : null;
-  const offeredPaceBpm =
+  const unsavedBestPaceBpm =
     sweep && !sweep.isPaceInUse ? sweep.result.bestPaceBpm : null;
 
   return (
@@ -47,19 +47,19 @@ export function ResonanceFinderScreen() {
           {saveAction.status === 'failed' && (
             <ErrorNotice
               message={t('errors.saveFailed')}
-              onRetry={saveAction.retry}
+              onRetry={saveAction.retryAction}
             />
           )}
-          {offeredPaceBpm !== null && (
+          {unsavedBestPaceBpm !== null && (
             <Button
               label={t('resonance.usePace')}
-              onPress={() => saveAction.run(offeredPaceBpm)}
+              onPress={() => saveAction.runAction(unsavedBestPaceBpm)}
             />
           )}
           <Button
             label={t(sweep ? 'resonance.runAgain' : 'common.start')}
             icon="play"
-            variant={offeredPaceBpm === null ? 'primary' : 'secondary'}
+            variant={unsavedBestPaceBpm === null ? 'primary' : 'secondary'}
             onPress={() => openStrapScreen('ResonanceSweep')}
           />
         </>

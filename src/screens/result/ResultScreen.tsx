@@ -11,7 +11,7 @@ import {ReadingReport} from '../../components/records/ReadingReport';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import type {StackScreenProps} from '../../navigation/routes';
-import {loadReadingAssessment} from '../../tasks/records/loadReadingAssessment';
+import {loadReadingAssessment} from '../../tasks/queries/loadReadingAssessment';
 import {useReadingDraft} from './useReadingDraft';
 
 export function ResultScreen({navigation, route}: StackScreenProps<'Result'>) {

@@ -71,10 +71,12 @@ export function useReadingDraft(initialDraft: ReadingDraft) {
     /** The navigation action that awaits the choice between Save and Discard. */
     blockedExit,
     cancelExit: () => setBlockedExit(null),
-    resolveDraft: resolveAction.run,
+    resolveDraft: resolveAction.runAction,
     isResolving,
     /** Non-null after a failed write. */
     retryWrite:
-      resolveAction.status === 'failed' ? resolveAction.retry : retryAutosave,
+      resolveAction.status === 'failed'
+        ? resolveAction.retryAction
+        : retryAutosave,
   };
 }

@@ -4,10 +4,10 @@ import {ListRow} from '../../components/controls/ListRow';
 import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
-import {useStrapScan} from '../../hooks/useStrapScan';
-import {joinDetails} from '../../i18n/joinDetails';
+import {joinDetails} from '../../i18n/textFormat';
+import {useStrapScan} from './useStrapScan';
 
-const SIGNAL_ICONS = {
+const RSSI_ICONS = {
   strong: 'signal-cellular-3',
   medium: 'signal-cellular-2',
   weak: 'signal-cellular-1',
@@ -39,13 +39,13 @@ export function StrapSearch() {
           {t('sensor.nearby')}
         </AppText>
       )}
-      {straps.map(({id, name, signalLevel, isBatteryOk}) => (
+      {straps.map(({id, name, rssiLevel, isBatteryOk}) => (
         <ListRow
           key={id}
-          icon={SIGNAL_ICONS[signalLevel]}
+          icon={RSSI_ICONS[rssiLevel]}
           title={name ?? t('sensor.unnamedStrap')}
           subtitle={joinDetails(
-            t(`sensor.signal.${signalLevel}`),
+            t(`sensor.signal.${rssiLevel}`),
             t(`sensor.battery.${getBatteryKey(isBatteryOk)}`),
           )}
           onPress={() => connection.pairStrap({id, name})}

@@ -31,15 +31,15 @@ export function BreathingCircle({clock, size, children}: Props) {
 
   const discStyle = useAnimatedStyle(() => {
     // Rises during the inhale, falls during the exhale, constant during holds.
-    const inflation = interpolate(
+    const scaleFraction = interpolate(
       cyclePosition.get(),
       [0, 1, 2, 3, 4],
       [0, 1, 1, 0, 0],
     );
-    const easedInflation = (1 - Math.cos(Math.PI * inflation)) / 2;
+    const easedScaleFraction = (1 - Math.cos(Math.PI * scaleFraction)) / 2;
     return {
       transform: [
-        {scale: interpolate(easedInflation, [0, 1], [exhaledScale, 1])},
+        {scale: interpolate(easedScaleFraction, [0, 1], [exhaledScale, 1])},
       ],
     };
   });

@@ -9,7 +9,7 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useObservableState} from '../../hooks/useObservableState';
 import {useStrapStatus} from '../../hooks/useStrapStatus';
 import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
 const FULL_BAR_SWING_BPM = 30;
 

@@ -5,10 +5,10 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {getPhaseCue} from '../../domain/breathing/Cue';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useObservableState} from '../../hooks/useObservableState';
-import {formatDuration} from '../../i18n/formatDuration';
+import {formatDuration} from '../../i18n/textFormat';
 import type {BreathingSessionController} from '../../tasks/breathing/BreathingSessionController';
-import {clamp} from '../../utils/clamp';
 import {toCountdownSec} from '../../utils/countdown';
+import {clamp} from '../../utils/math';
 import {BreathingCircle} from './BreathingCircle';
 
 const MIN_CIRCLE_SIZE = 210;

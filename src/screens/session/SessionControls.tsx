@@ -4,7 +4,7 @@ import {Row} from '../../components/layout/Row';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useObservableStatus} from '../../hooks/useObservableState';
 import type {BreathingSessionController} from '../../tasks/breathing/BreathingSessionController';
-import {SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/layoutTokens';
 
 type Props = {
   controller: BreathingSessionController;

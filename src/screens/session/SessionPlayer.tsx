@@ -17,7 +17,7 @@ type Props = {
   onSaved: (sessionId: string) => void;
   /** Keeps the paired strap connected for as long as the session lasts. */
   isStrapUsed: boolean;
-  /** The approximate height of children beyond one CoherencePanel. */
+  /** The approximate height of children beyond one `CoherencePanel`. */
   extraContentHeight?: number;
   /** Appears below the pacer. */
   children: ReactNode;

@@ -7,7 +7,7 @@ import {CenteredContent} from '../../components/layout/CenteredContent';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {BreathingSession} from '../../hooks/useBreathingSession';
-import {formatDuration} from '../../i18n/formatDuration';
+import {formatDuration} from '../../i18n/textFormat';
 
 type Props = {
   title: string;

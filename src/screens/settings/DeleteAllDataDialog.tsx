@@ -41,7 +41,7 @@ export function DeleteAllDataDialog({onCancel}: {onCancel: () => void}) {
       isDestructive
       isConfirmDisabled={typedText.trim().normalize().toUpperCase() !== word}
       isBusy={deleteAction.status === 'pending'}
-      onConfirm={deleteAction.run}
+      onConfirm={deleteAction.runAction}
       onCancel={onCancel}>
       <AppText variant="labelBold">{prompt}</AppText>
       <TextField

@@ -15,7 +15,7 @@ import {
 } from '../../domain/settings/reminderTime';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 
-// The picker needs a Date. Every time of day exists on this one, unlike a DST date.
+// The date part of the picker value. It has no DST transition.
 const PICKER_DATE = '2024-01-15';
 
 export function ReminderSetting() {
@@ -41,7 +41,7 @@ export function ReminderSetting() {
         <SwitchRow
           label={t('reminder.label')}
           value={reminderTime !== null}
-          onChange={toggleAction.run}
+          onChange={toggleAction.runAction}
         />
         {reminderTime !== null && (
           <DateTimeField
@@ -67,7 +67,7 @@ export function ReminderSetting() {
           message={t('reminder.failed')}
           onRetry={
             toggleAction.status === 'failed'
-              ? toggleAction.retry
+              ? toggleAction.retryAction
               : renewReminders
           }
         />

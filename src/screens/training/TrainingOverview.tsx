@@ -7,7 +7,11 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {createPacedPlan} from '../../domain/breathing/SessionPlan';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
 
-export function TrainingOverview({training}: {training: TrainingProgress}) {
+export function TrainingOverview({
+  trainingProgress,
+}: {
+  trainingProgress: TrainingProgress;
+}) {
   const {t, formatMinutes, formatNumber, formatPace} = useLocale();
   const navigation = useNavigation();
 
@@ -15,8 +19,8 @@ export function TrainingOverview({training}: {training: TrainingProgress}) {
     navigation.navigate('SessionPlayer', {
       plan: createPacedPlan(
         'training',
-        training.paceBpm,
-        training.nextSessionMin,
+        trainingProgress.paceBpm,
+        trainingProgress.nextSessionMin,
       ),
     });
   }
@@ -24,26 +28,30 @@ export function TrainingOverview({training}: {training: TrainingProgress}) {
   return (
     <>
       <ProgressRing
-        fraction={training.goalFraction}
-        color={training.isGoalMet ? 'success' : 'primary'}>
+        fraction={trainingProgress.goalFraction}
+        color={trainingProgress.isGoalMet ? 'success' : 'primary'}>
         <RingText color="textSecondary">
-          {t('training.week', {week: training.weekIndex + 1})}
+          {t('training.week', {week: trainingProgress.weekIndex + 1})}
         </RingText>
-        <RingText variant="display">{formatNumber(training.doneMin)}</RingText>
+        <RingText variant="display">
+          {formatNumber(trainingProgress.completedMinutes)}
+        </RingText>
         <RingText color="textSecondary">
-          {t('training.goalToday', {goal: formatMinutes(training.goalMin)})}
+          {t('training.goalToday', {
+            goal: formatMinutes(trainingProgress.goalMin),
+          })}
         </RingText>
-        {training.isGoalMet && (
+        {trainingProgress.isGoalMet && (
           <RingText variant="labelBold">{t('training.goalMet')}</RingText>
         )}
       </ProgressRing>
       <StatRow>
-        <StreakCard streakDays={training.streakDays} />
+        <StreakCard streakDays={trainingProgress.streakDays} />
         <StatCard
           icon="metronome"
-          value={formatPace(training.paceBpm)}
+          value={formatPace(trainingProgress.paceBpm)}
           label={t(
-            training.isResonancePace
+            trainingProgress.isResonancePace
               ? 'training.resonancePace'
               : 'training.recommendedPace',
           )}

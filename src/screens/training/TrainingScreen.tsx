@@ -8,7 +8,7 @@ import {useLocalDate} from '../../hooks/useLocalDate';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useStrapNavigation} from '../../hooks/useStrapNavigation';
 import type {TabScreenProps} from '../../navigation/routes';
-import {loadTrainingProgress} from '../../tasks/training/loadTrainingProgress';
+import {loadTrainingProgress} from '../../tasks/queries/loadTrainingProgress';
 import {TrainingOverview} from './TrainingOverview';
 
 export function TrainingScreen({navigation}: TabScreenProps<'Training'>) {
@@ -21,9 +21,9 @@ export function TrainingScreen({navigation}: TabScreenProps<'Training'>) {
   return (
     <ScreenLayout title={t('tabs.Training')}>
       <QueryView query={query}>
-        {training => (
+        {trainingProgress => (
           <>
-            <TrainingOverview training={training} />
+            <TrainingOverview trainingProgress={trainingProgress} />
             <ListRow
               icon="magnify"
               title={t('sessionNames.resonance')}

@@ -2,7 +2,7 @@ import {AppText} from '../../components/AppText';
 import {DateLineChart} from '../../components/charts/DateLineChart';
 import {Card} from '../../components/layout/Card';
 import {useLocale} from '../../contexts/LocaleContext';
-import type {Trends, WindowDayCount} from '../../tasks/records/loadTrends';
+import type {Trends, WindowDayCount} from '../../tasks/queries/loadTrends';
 import {WindowAverages} from './WindowAverages';
 
 type Props = {

@@ -6,8 +6,8 @@ import {ReadinessShape} from '../../components/readiness/ReadinessShape';
 import {useLocale} from '../../contexts/LocaleContext';
 import {MIN_BASELINE_READING_COUNT} from '../../domain/readiness/calculateReadiness';
 import {getNearestLight} from '../../domain/trends/summarizeTrendWindow';
-import {MISSING_VALUE} from '../../i18n/createFormatters';
-import type {Trends, WindowDayCount} from '../../tasks/records/loadTrends';
+import {MISSING_VALUE} from '../../i18n/textFormat';
+import type {Trends, WindowDayCount} from '../../tasks/queries/loadTrends';
 import {WindowAverages} from './WindowAverages';
 
 const LIGHTS = ['green', 'amber', 'red'] as const;

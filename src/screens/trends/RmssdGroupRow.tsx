@@ -9,17 +9,21 @@ type Props = {label: string; group: RmssdGroup; isEmphasized: boolean};
 export function RmssdGroupRow({label, group, isEmphasized}: Props) {
   const {t, formatMs} = useLocale();
   const variant = isEmphasized ? 'bodyBold' : 'body';
-  const mean = formatMs(group.meanRmssdMs);
-  const count = t('trends.readingCount', {count: group.readingCount});
+  const meanRmssdText = formatMs(group.meanRmssdMs);
+  const readingCountText = t('trends.readingCount', {
+    count: group.readingCount,
+  });
   return (
-    <Row accessible aria-label={`${label}, ${mean}, ${count}`}>
+    <Row
+      accessible
+      aria-label={`${label}, ${meanRmssdText}, ${readingCountText}`}>
       <View style={styles.label}>
         <AppText variant={variant}>{label}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {count}
+          {readingCountText}
         </AppText>
       </View>
-      <AppText variant={variant}>{mean}</AppText>
+      <AppText variant={variant}>{meanRmssdText}</AppText>
     </Row>
   );
 }

@@ -8,8 +8,8 @@ import type {
   RmssdGroup,
   TagComparison,
 } from '../../domain/trends/compareRmssdGroups';
-import {joinDetails} from '../../i18n/joinDetails';
-import {SPACING} from '../../theme/metrics';
+import {joinDetails} from '../../i18n/textFormat';
+import {SPACING} from '../../theme/layoutTokens';
 import {RmssdGroupRow} from './RmssdGroupRow';
 
 type CellProps = {label: string; group: RmssdGroup; overall: RmssdGroup};
@@ -20,19 +20,22 @@ function ImpactCell({label, group, overall}: CellProps) {
     label,
     t('trends.readingCount', {count: group.readingCount}),
   );
-  let value = formatMs(group.meanRmssdMs);
+  let meanRmssdText = formatMs(group.meanRmssdMs);
   if (group.meanRmssdMs !== null && overall.meanRmssdMs !== null) {
     // Subtracting rounded means keeps the three displayed numbers consistent.
     const differenceMs =
       Math.round(group.meanRmssdMs) - Math.round(overall.meanRmssdMs);
-    value += ` (${formatSignedInteger(differenceMs)})`;
+    meanRmssdText += ` (${formatSignedInteger(differenceMs)})`;
   }
   return (
-    <View accessible aria-label={`${heading}, ${value}`} style={styles.cell}>
+    <View
+      accessible
+      aria-label={`${heading}, ${meanRmssdText}`}
+      style={styles.cell}>
       <AppText variant="caption" color="textSecondary">
         {heading}
       </AppText>
-      <AppText>{value}</AppText>
+      <AppText>{meanRmssdText}</AppText>
     </View>
   );
 }

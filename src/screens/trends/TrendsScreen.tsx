@@ -17,7 +17,7 @@ import {
   type Trends,
   WINDOW_DAY_COUNTS,
   type WindowDayCount,
-} from '../../tasks/records/loadTrends';
+} from '../../tasks/queries/loadTrends';
 import {MetricTrendCard} from './MetricTrendCard';
 import {ReadinessTrendCard} from './ReadinessTrendCard';
 import {TagImpactCard} from './TagImpactCard';

@@ -5,8 +5,8 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {
   WINDOW_DAY_COUNTS,
   type WindowDayCount,
-} from '../../tasks/records/loadTrends';
-import {SPACING} from '../../theme/metrics';
+} from '../../tasks/queries/loadTrends';
+import {SPACING} from '../../theme/layoutTokens';
 
 type Props = {children: (dayCount: WindowDayCount) => ReactNode};
 

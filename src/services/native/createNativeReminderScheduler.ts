@@ -9,7 +9,7 @@ const CHANNEL_ID = 'daily-reminder';
 
 /** Must be called at startup: notifee requires its background handler then. */
 export function createNativeReminderScheduler(): ReminderScheduler {
-  // A tap opens the app through pressAction, so no event needs handling.
+  // A tap opens the app through `pressAction`, so no event needs handling.
   notifee.onBackgroundEvent(async () => {});
 
   return {
@@ -41,7 +41,7 @@ export function createNativeReminderScheduler(): ReminderScheduler {
             },
             ios: {sound: 'default'},
           },
-          // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission.
+          // An inexact alarm needs no `SCHEDULE_EXACT_ALARM` permission.
           {
             type: TriggerType.TIMESTAMP,
             timestamp,

@@ -21,7 +21,10 @@ export function createNativeServices(): Services {
     strapSource: new BleStrapSource(),
     tonePlayer: nativeTonePlayer,
     hapticFeedback: nativeHapticFeedback,
-    screenWakeLock: {acquire: activateKeepAwake, release: deactivateKeepAwake},
+    screenWakeLock: {
+      acquireLock: activateKeepAwake,
+      releaseLock: deactivateKeepAwake,
+    },
     reminderScheduler: createNativeReminderScheduler(),
     fileExporter: nativeFileExporter,
     DateTimePicker: NativeDateTimePicker,

@@ -14,10 +14,10 @@ import {captureRef} from 'react-native-view-shot';
 import {SerialQueue} from '../../utils/SerialQueue';
 import type {FileExporter} from '../FileExporter';
 
-// react-native-share's FileProvider covers the cache directory.
+// react-native-share's `FileProvider` covers the cache directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
-// Both converters write to TemporaryDirectoryPath, under this name prefix.
+// Both converters write to `TemporaryDirectoryPath`, under this name prefix.
 const CONVERTER_FILE_PREFIX = 'lullbeat';
 
 // The iOS converter has no timeout of its own.
@@ -83,7 +83,7 @@ export const nativeFileExporter: FileExporter = {
   },
 
   writePdfFile(fileName, html) {
-    return pdfQueue.enqueue(() =>
+    return pdfQueue.enqueueJob(() =>
       applyPdfTimeout(convertToPdf(fileName, html)),
     );
   },

@@ -1,19 +1,19 @@
 import Sound from 'react-native-sound';
 import type {Tone, TonePlayer} from '../TonePlayer';
 
-// Sound.setCategory is never called: on iOS it would stop other apps' audio.
+// `Sound.setCategory` is never called: on iOS it would stop other apps' audio.
 // AppDelegate.swift configures the audio session instead.
 
 function createTone(sound: Sound): Tone {
   return {
-    play(volume) {
+    playTone(volume) {
       return new Promise(resolve => {
         sound.setVolume(volume);
         // stop rewinds; Android ignores play while the sound is playing.
         sound.stop(() => sound.play(() => resolve()));
       });
     },
-    release() {
+    releaseTone() {
       sound.release();
     },
   };

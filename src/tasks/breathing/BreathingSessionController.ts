@@ -5,9 +5,9 @@ import {
   type PacerPosition,
   type SessionPlan,
 } from '../../domain/breathing/SessionPlan';
-import {clamp} from '../../utils/clamp';
 import {getMsUntilCountdownTick} from '../../utils/countdown';
 import {Emitter} from '../../utils/Emitter';
+import {clamp} from '../../utils/math';
 import {ObservableState} from '../../utils/ObservableState';
 
 export const START_DELAY_MS = 3000;
@@ -26,11 +26,11 @@ export type SessionClockState = ClockStatus & {
   position: PacerPosition | null;
 };
 
-/** The session clock. Every deadline derives from originMs, so timer error never accumulates. */
+/** The session clock. Every deadline derives from `originMs`, so timer error never accumulates. */
 export class BreathingSessionController extends ObservableState<SessionClockState> {
   readonly durationMs: number;
   private readonly cueEmitter = new Emitter<Cue>();
-  /** The performance.now() value at which elapsedMs is 0. */
+  /** The `performance.now()` value at which `elapsedMs` is 0. */
   private originMs = 0;
   private cuedPhaseStartMs: number | null = null;
   private timer?: ReturnType<typeof setTimeout>;
@@ -77,7 +77,7 @@ export class BreathingSessionController extends ObservableState<SessionClockStat
     if (state.status !== 'backgrounded') {
       return;
     }
-    // Timers stop in the background, and performance.now() stops in device sleep.
+    // Timers stop in the background, and `performance.now()` stops in device sleep.
     const backgroundMs = Date.now() - state.backgroundedAtEpochMs;
     const elapsedMs =
       state.elapsedMs + clamp(backgroundMs, 0, MAX_BACKGROUND_MS);

@@ -43,7 +43,7 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
   /** Stores the progress so far, in case the process is terminated. */
   saveCheckpoint(): void {
     if (this.getState() === 'inProgress' && this.hasMinimumDuration()) {
-      // saveFinishedSession repeats this write and reports its failure.
+      // `saveFinishedSession` repeats this write and reports its failure.
       this.writeRecord().catch(logError);
     }
   }

@@ -23,7 +23,7 @@ function createColumns({t}: Localization, decimalSeparator: string): Column[] {
       ({tags}) => (tags[kind] ? t(`tags.values.${tags[kind]}`) : ''),
     ];
   });
-  // startedAt has the form 2027-01-04T07:00:00+01:00, or ends in Z.
+  // `startedAt` has the form 2027-01-04T07:00:00+01:00, or ends in Z.
   return [
     [t('export.columns.date'), ({localDate}) => localDate],
     [t('export.columns.time'), ({startedAt}) => startedAt.slice(11, 19)],

@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 import type {ExportData} from '../../domain/export/ExportData';
 import {parseLocalDate} from '../../domain/time/localDate';
 import type {Localization} from '../../i18n/createLocalization';
-import {joinDetails} from '../../i18n/joinDetails';
+import {joinDetails} from '../../i18n/textFormat';
 import {LIGHT_COLORS} from '../../theme/colors';
 import {
   createReadingTable,

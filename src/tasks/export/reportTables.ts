@@ -4,12 +4,11 @@ import {listTags} from '../../domain/records/Annotation';
 import {isReliableReading} from '../../domain/records/Reading';
 import {getSessionKind, type Session} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
-import {MISSING_VALUE} from '../../i18n/createFormatters';
 import type {Localization} from '../../i18n/createLocalization';
-import {joinDetails} from '../../i18n/joinDetails';
-import {calculateMean} from '../../utils/calculateMean';
+import {joinDetails, MISSING_VALUE} from '../../i18n/textFormat';
+import {calculateMean} from '../../utils/math';
 
-/** Holds plain text; buildReportHtml escapes it. */
+/** Holds plain text; `buildReportHtml` escapes it. */
 export type ReportTable = {
   title: string;
   footnote?: string;

@@ -14,11 +14,11 @@ export type ReadingOptions = Pick<Reading, 'position' | 'sensorId'> & {
   lengthSec: ReadingLengthSec;
 };
 
-type Stage = 'waiting' | 'settling' | 'recording' | 'reconnecting';
+type ReadingStage = 'waiting' | 'settling' | 'recording' | 'reconnecting';
 
 export type ActiveReadingState = Pick<Reading, 'rrRaw' | 'gapIndexes'> & {
   status: 'active';
-  stage: Stage;
+  stage: ReadingStage;
   /** Seconds until the stage ends. */
   stageRemainingSec: number;
   /** Seconds of recording time that are still needed. */
@@ -41,17 +41,17 @@ function getNowMs(): number {
 /** Times one reading: waiting → settling → recording ⇄ reconnecting. */
 export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
   private readonly lengthMs: number;
-  private stage: Stage = 'waiting';
+  private stage: ReadingStage = 'waiting';
   private rrRaw: number[] = [];
   private gapIndexes: number[] = [];
   private startedAtEpochMs = 0;
-  /** Recording time up to lastBeatAtMs. */
+  /** Recording time up to `lastBeatAtMs`. */
   private recordedMs = 0;
   private totalGapMs = 0;
   private hasConnected = false;
   private timer?: ReturnType<typeof setTimeout>;
 
-  // Values of getNowMs().
+  // Values of `getNowMs()`.
   private startDeadlineMs = 0;
   private settlingEndMs = 0;
   private lastBeatAtMs = 0;
@@ -103,7 +103,7 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
         const gapLimitMs =
           this.lastBeatAtMs + MAX_TOTAL_GAP_MS - this.totalGapMs;
         this.stage = 'reconnecting';
-        // A total of exactly MAX_TOTAL_GAP_MS is allowed.
+        // A total of exactly `MAX_TOTAL_GAP_MS` is allowed.
         this.reconnectDeadlineMs = Math.min(
           nowMs + RECONNECT_TIMEOUT_MS,
           gapLimitMs + 1,

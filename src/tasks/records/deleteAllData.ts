@@ -1,10 +1,10 @@
 import type {Services} from '../../services/Services';
-import {deleteAllRows} from '../../storage/deleteAllRows';
+import {deleteAllRows} from '../../storage/recordRepository';
 import type {RecordStore} from '../../storage/RecordStore';
 import type {SettingsStore} from '../../storage/SettingsStore';
 import type {StrapConnection} from '../strap/StrapConnection';
 
-type Dependencies = {
+type DeleteAllDataOptions = {
   services: Pick<Services, 'fileExporter' | 'reminderScheduler'>;
   recordStore: RecordStore;
   settingsStore: SettingsStore;
@@ -17,7 +17,7 @@ export async function deleteAllData({
   recordStore,
   settingsStore,
   strapConnection,
-}: Dependencies): Promise<void> {
+}: DeleteAllDataOptions): Promise<void> {
   await deleteAllRows(recordStore);
   await services.fileExporter.clearExportCache();
   await services.reminderScheduler.cancelReminders();

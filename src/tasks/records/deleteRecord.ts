@@ -14,7 +14,7 @@ import type {RecordStore} from '../../storage/RecordStore';
 import {createDeleteSessionCommands} from '../../storage/sessionRepository';
 import type {SqlCommand} from '../../storage/SqlDatabase';
 
-// Reassesses the readings whose baseline includes the one with deletedId.
+// Reassesses the readings whose baseline includes the one with `deletedId`.
 async function createReassessmentCommands(
   store: RecordStore,
   deletedId: string,

@@ -5,7 +5,7 @@ import {
 } from '../../storage/draftRepository';
 import {createSaveReadingCommands} from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
-import {loadReadingAssessment} from './loadReadingAssessment';
+import {loadReadingAssessment} from '../queries/loadReadingAssessment';
 
 /** Upserts the reading with its readiness and tags, and clears the draft. */
 export function saveReading(

@@ -3,7 +3,7 @@ import type {Session} from '../../domain/records/Session';
 import {getSingleDayRange} from '../../domain/time/localDate';
 import type {SweepEvaluation} from '../../domain/training/resonance';
 import {
-  creditTrainingTime,
+  updateTrainingStreak,
   sumTrainingSec,
 } from '../../domain/training/trainingProgram';
 import type {RecordStore} from '../../storage/RecordStore';
@@ -15,10 +15,10 @@ import {
 import type {SqlCommand} from '../../storage/SqlDatabase';
 import {
   createSaveTrainingStateCommand,
-  getTrainingState,
+  loadTrainingState,
 } from '../../storage/trainingRepository';
 
-async function createTrainingCreditCommand(
+async function createStreakUpdateCommand(
   store: RecordStore,
   session: Session,
 ): Promise<SqlCommand> {
@@ -28,15 +28,15 @@ async function createTrainingCreditCommand(
     getSingleDayRange(date),
   );
   const otherSessions = storedSessions.filter(({id}) => id !== session.id);
-  const doneSec = sumTrainingSec([...otherSessions, session]);
-  const state = await getTrainingState(store);
+  const completedSec = sumTrainingSec([...otherSessions, session]);
+  const state = await loadTrainingState(store);
   return createSaveTrainingStateCommand(
-    creditTrainingTime(state, date, doneSec),
+    updateTrainingStreak(state, date, completedSec),
   );
 }
 
 /**
- * Upserts session with the result of a completed sweep, and credits the date
+ * Upserts `session` with the result of a completed sweep, and credits the date
  * of a training session. Idempotent.
  */
 export function saveSession(
@@ -47,7 +47,7 @@ export function saveSession(
   return store.writeBatch(async () => {
     const commands = [createSaveSessionCommand(session)];
     if (session.mode === 'training') {
-      commands.push(await createTrainingCreditCommand(store, session));
+      commands.push(await createStreakUpdateCommand(store, session));
     }
     if (sweep) {
       commands.push(

@@ -24,7 +24,7 @@ export class DailyReminder extends ObservableState<ReminderStatus> {
   ): Promise<void> {
     try {
       this.setState(
-        await this.queue.enqueue(() =>
+        await this.queue.enqueueJob(() =>
           this.replaceReminders(reminderTime, content),
         ),
       );

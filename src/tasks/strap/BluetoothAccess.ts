@@ -5,7 +5,7 @@ import {ObservableState} from '../../utils/ObservableState';
 
 export type BluetoothStatus = 'unknown' | 'permissionDenied' | AdapterState;
 
-/** Tracks permission and adapter state. Makes no call before requestAccess. */
+/** Tracks permission and adapter state. Makes no call before `requestAccess`. */
 export class BluetoothAccess extends ObservableState<BluetoothStatus> {
   private isPermissionPending = false;
   private stopWatchingAdapter: Unsubscribe | null = null;

@@ -28,7 +28,7 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
   readonly bluetooth: BluetoothAccess;
   readonly signal = new StrapSignal();
   private readonly leases = new Set<ConnectionLease>();
-  private cancelAttempt: Unsubscribe | null = null;
+  private closeConnection: Unsubscribe | null = null;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isInBackground = false;
 
@@ -58,7 +58,7 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
     };
   }
 
-  /** Connects strap and, on success, stores it as the paired one. */
+  /** Connects `strap` and, on success, stores it as the paired one. */
   pairStrap(strap: Strap): void {
     const state = this.getState();
     const isDuplicateRequest =
@@ -94,7 +94,7 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
   handleBackground(): void {
     this.isInBackground = true;
     // A pending attempt continues: a pairing dialog backgrounds the app too.
-    if (!this.isStrapNeeded() && this.getState().status === 'connected') {
+    if (!this.hasActiveLease() && this.getState().status === 'connected') {
       this.disconnectStrap();
     }
   }
@@ -110,7 +110,7 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
     this.bluetooth.dispose();
   }
 
-  private isStrapNeeded(): boolean {
+  private hasActiveLease(): boolean {
     return [...this.leases].some(
       lease => lease.isKeptInBackground || !this.isInBackground,
     );
@@ -128,9 +128,9 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
     const {pairedSensorId, pairedStrapName} =
       this.settingsStore.getState().settings;
     const canConnect =
-      this.isStrapNeeded() &&
+      this.hasActiveLease() &&
       this.bluetooth.getState() === 'poweredOn' &&
-      !this.cancelAttempt;
+      !this.closeConnection;
     if (pairedSensorId === null || !canConnect) {
       return;
     }
@@ -143,7 +143,7 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
 
   private startAttempt(strap: Strap, timeoutMs: number): void {
     clearTimeout(this.retryTimer);
-    this.cancelAttempt = this.source.connectStrap(strap.id, timeoutMs, {
+    this.closeConnection = this.source.connectStrap(strap.id, timeoutMs, {
       onConnect: () => this.handleConnect(strap),
       onPacket: bytes => this.signal.handlePacket(bytes),
       onBatteryLevel: batteryPercent =>
@@ -159,7 +159,7 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
         pairedStrapName: strap.name,
       });
     }
-    if (this.isInBackground && !this.isStrapNeeded()) {
+    if (this.isInBackground && !this.hasActiveLease()) {
       this.disconnectStrap();
       return;
     }
@@ -188,8 +188,8 @@ export class StrapConnection extends ObservableState<StrapConnectionState> {
 
   private closeLink(): void {
     clearTimeout(this.retryTimer);
-    this.cancelAttempt?.();
-    this.cancelAttempt = null;
+    this.closeConnection?.();
+    this.closeConnection = null;
     this.signal.handleDisconnect();
   }
 }

@@ -1,7 +1,4 @@
-import {
-  getSignalLevel,
-  type SignalLevel,
-} from '../../domain/strap/getSignalLevel';
+import {getRssiLevel, type RssiLevel} from '../../domain/strap/getRssiLevel';
 import type {
   ScanFailureReason,
   Strap,
@@ -21,7 +18,7 @@ export type ScanStatus = 'scanning' | 'noneFound' | ScanFailureReason;
 type DiscoveredStrap = Strap & {
   /** The sort key. It is never updated, so rows keep their relative order. */
   firstRssiDbm: number;
-  signalLevel: SignalLevel;
+  rssiLevel: RssiLevel;
   isBatteryOk: boolean | null;
 };
 
@@ -76,7 +73,7 @@ export class StrapScanner extends ObservableState<ScanState> {
       name: name ?? knownStrap?.name ?? null,
       isBatteryOk: isBatteryOk ?? knownStrap?.isBatteryOk ?? null,
       firstRssiDbm: knownStrap?.firstRssiDbm ?? currentRssiDbm,
-      signalLevel: getSignalLevel(currentRssiDbm),
+      rssiLevel: getRssiLevel(currentRssiDbm),
     };
     const nextStraps = knownStrap
       ? straps.map(strap => (strap === knownStrap ? updatedStrap : strap))

@@ -6,7 +6,7 @@ const RR_TIMEOUT_MS = 5000;
 
 /**
  * 'pending': no RR interval since connecting, or no link.
- * 'timedOut': the link is open, but RR_TIMEOUT_MS passed without an RR interval.
+ * 'timedOut': the link is open, but `RR_TIMEOUT_MS` passed without an RR interval.
  */
 export type StrapSignalState =
   | {status: 'pending' | 'timedOut'}

@@ -2,7 +2,7 @@ import type {BluetoothStatus} from './BluetoothAccess';
 import type {StrapConnectionState} from './StrapConnection';
 import type {StrapSignalState} from './StrapSignal';
 
-/** Bluetooth, link and signal state reduced to the one fact that the user sees. */
+/** The first non-ready state among adapter, connection and signal, in that order. */
 export type StrapStatus =
   | 'unsupported'
   | 'permissionDenied'

@@ -4,7 +4,7 @@ import type {StrapSignal} from '../strap/StrapSignal';
 
 const SIGNAL_LOSS_TIMEOUT_MS = 10_000;
 
-/** Pauses controller whenever it has run for SIGNAL_LOSS_TIMEOUT_MS without a signal. */
+/** Pauses controller whenever it has run for `SIGNAL_LOSS_TIMEOUT_MS` without a signal. */
 export function pauseOnSignalLoss(
   controller: BreathingSessionController,
   signal: StrapSignal,

@@ -59,9 +59,9 @@ it.each([
   ['at the end of a final hold', 'box', 240_000, 240_000],
 ])(
   'extends a session whose chosen time falls %s',
-  (_, protocolId, chosenMs, expectedMs) => {
-    expect(extendToExhaleEnd(BUILT_IN_PROTOCOLS[protocolId], chosenMs)).toBe(
-      expectedMs,
-    );
+  (_, protocolId, requestedDurationMs, expectedMs) => {
+    expect(
+      extendToExhaleEnd(BUILT_IN_PROTOCOLS[protocolId], requestedDurationMs),
+    ).toBe(expectedMs);
   },
 );

@@ -57,13 +57,13 @@ describe('assessReading', () => {
     [['sitting', 'sitting', 'lying'], 'sitting'],
     [['sitting', 'lying'], 'lying'],
   ])(
-    'finds the usual position of %j for a lying reading',
+    'finds the most frequent position of %j for a lying reading',
     (positions, expected) => {
       const baseline = positions.map(position =>
         buildReading({daysAgo: 1, position}),
       );
 
-      expect(assessReading(buildReading(), baseline).usualPosition).toBe(
+      expect(assessReading(buildReading(), baseline).mostFrequentPosition).toBe(
         expected,
       );
     },

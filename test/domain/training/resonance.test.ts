@@ -7,7 +7,7 @@ function createAnalysis({swingBpm, artefactCount = 0, cycleCount = 8}) {
   return {beatCount: 140, artefactCount, cycleSwingsBpm};
 }
 
-/** middleBlock overrides the block at 5.5 breaths per minute. */
+/** `middleBlock` overrides the block at 5.5 breaths per minute. */
 function getBestPace(swingsBpm, middleBlock) {
   return evaluateSweep(
     swingsBpm.map((swingBpm, index) =>

@@ -1,9 +1,9 @@
 import {
-  creditTrainingTime,
+  updateTrainingStreak,
   getTrainingProgress,
 } from '../../../src/domain/training/trainingProgram';
 
-const STATE = {
+const TRAINING_STATE = {
   startDate: '2027-01-04',
   streakDays: 3,
   lastDoneDate: '2027-01-06',
@@ -17,11 +17,15 @@ describe('goal', () => {
     ['2027-04-18', 19],
     ['2027-04-19', 20],
   ])('on %s is %i minutes', (date, expectedMin) => {
-    expect(getTrainingProgress(STATE, date, 0).goalMin).toBe(expectedMin);
+    expect(getTrainingProgress(TRAINING_STATE, date, 0).goalMin).toBe(
+      expectedMin,
+    );
   });
 
   it('stops at 20 minutes', () => {
-    expect(getTrainingProgress(STATE, '2030-01-01', 0).goalMin).toBe(20);
+    expect(getTrainingProgress(TRAINING_STATE, '2030-01-01', 0).goalMin).toBe(
+      20,
+    );
   });
 });
 
@@ -29,10 +33,11 @@ it.each([
   [150, 3],
   [299, 1],
   [300, 5],
-])('after %i s plans a session of %i minutes', (doneSec, expectedMin) => {
-  expect(getTrainingProgress(STATE, '2027-01-07', doneSec).nextSessionMin).toBe(
-    expectedMin,
-  );
+])('after %i s plans a session of %i minutes', (completedSec, expectedMin) => {
+  expect(
+    getTrainingProgress(TRAINING_STATE, '2027-01-07', completedSec)
+      .nextSessionMin,
+  ).toBe(expectedMin);
 });
 
 it.each([
@@ -42,19 +47,23 @@ it.each([
   ['after a missed date', '2027-01-08', 300, 1],
 ])(
   'updates a streak of 3 for training %s',
-  (_, date, doneSec, expectedDays) => {
-    expect(creditTrainingTime(STATE, date, doneSec).streakDays).toBe(
-      expectedDays,
-    );
+  (_, date, completedSec, expectedDays) => {
+    expect(
+      updateTrainingStreak(TRAINING_STATE, date, completedSec).streakDays,
+    ).toBe(expectedDays);
   },
 );
 
 describe('after a UTC offset decrease to the previous date', () => {
   it('still shows the streak', () => {
-    expect(getTrainingProgress(STATE, '2027-01-05', 0).streakDays).toBe(3);
+    expect(
+      getTrainingProgress(TRAINING_STATE, '2027-01-05', 0).streakDays,
+    ).toBe(3);
   });
 
   it('does not count that date twice', () => {
-    expect(creditTrainingTime(STATE, '2027-01-05', 300)).toEqual(STATE);
+    expect(updateTrainingStreak(TRAINING_STATE, '2027-01-05', 300)).toEqual(
+      TRAINING_STATE,
+    );
   });
 });

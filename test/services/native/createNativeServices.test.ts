@@ -33,7 +33,7 @@ it('opens the key-value store under its released name', () => {
 
 it('maps the wake lock to keep-awake', () => {
   expect(createNativeServices().screenWakeLock).toEqual({
-    acquire: activateKeepAwake,
-    release: deactivateKeepAwake,
+    acquireLock: activateKeepAwake,
+    releaseLock: deactivateKeepAwake,
   });
 });

@@ -75,16 +75,16 @@ it('deletes an earlier file of the same name', async () => {
 });
 
 describe('a conversion that never settles', () => {
-  let failure;
+  let errorPromise;
   beforeEach(() => {
     generatePDF.mockReturnValueOnce(new Promise(() => {}));
-    failure = writeReport().catch(error => error);
+    errorPromise = writeReport().catch(error => error);
   });
 
   it('fails after 60 s', async () => {
     await jest.advanceTimersByTimeAsync(60_000);
 
-    expect((await failure).message).toBe(
+    expect((await errorPromise).message).toBe(
       'generatePDF did not settle within 60000 ms',
     );
   });

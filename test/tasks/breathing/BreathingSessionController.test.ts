@@ -2,7 +2,7 @@ import {createRandom} from '../../../dev/createRandom';
 import {createProtocolPlan} from '../../../src/domain/breathing/SessionPlan';
 import {BreathingSessionController} from '../../../src/tasks/breathing/BreathingSessionController';
 
-/** Advances to the first inhale. Each cue's timeMs counts from that moment. */
+/** Advances to the first inhale. Each cue's `timeMs` counts from that moment. */
 function startSession(protocolId, durationMin) {
   const controller = new BreathingSessionController(
     createProtocolPlan(protocolId, durationMin),
@@ -17,7 +17,7 @@ function startSession(protocolId, durationMin) {
   return {controller, cues};
 }
 
-/** Adds getLatencyMs(dueAtMs) to the delay of every timer. */
+/** Adds `getLatencyMs`(`dueAtMs`) to the delay of every timer. */
 function delayTimers(getLatencyMs) {
   const setFakeTimeout = global.setTimeout;
   jest

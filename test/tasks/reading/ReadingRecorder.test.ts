@@ -194,21 +194,21 @@ it('fails when no interval is valid', () => {
 
 describe('under any order of packets, losses and reconnects', () => {
   const eventHandlers = {
-    beats: sendBeats,
-    delay: durationMs => jest.advanceTimersByTime(durationMs),
-    loss: () => recorder.handleSignalLoss(),
-    connect: () => recorder.handleConnect(),
+    sendBeats,
+    advanceTime: durationMs => jest.advanceTimersByTime(durationMs),
+    emitSignalLoss: () => recorder.handleSignalLoss(),
+    emitConnect: () => recorder.handleConnect(),
   };
   const events = fc.array(
     fc.oneof(
       fc.tuple(
-        fc.constant('beats'),
+        fc.constant('sendBeats'),
         fc.nat(40),
         fc.array(fc.nat(3000), {minLength: 1, maxLength: 4}),
       ),
-      fc.tuple(fc.constant('delay'), fc.nat(12_000)),
-      fc.constant(['loss']),
-      fc.constant(['connect']),
+      fc.tuple(fc.constant('advanceTime'), fc.nat(12_000)),
+      fc.constant(['emitSignalLoss']),
+      fc.constant(['emitConnect']),
     ),
     {maxLength: 40, size: 'max'},
   );

@@ -1,6 +1,6 @@
+import {loadTrainingProgress} from '../../../src/tasks/queries/loadTrainingProgress';
 import {deleteRecord} from '../../../src/tasks/records/deleteRecord';
 import {saveSession} from '../../../src/tasks/records/saveSession';
-import {loadTrainingProgress} from '../../../src/tasks/training/loadTrainingProgress';
 import {createInMemoryStore} from '../../fakes/createInMemoryDatabase';
 import {buildSession} from '../../support/records';
 
@@ -20,21 +20,30 @@ it('counts a day with 3 + 2 training minutes once', async () => {
   await saveTraining({durationSec: 180});
   await saveTraining({durationSec: 120});
 
-  expect(await loadProgress()).toMatchObject({doneMin: 5, streakDays: 1});
+  expect(await loadProgress()).toMatchObject({
+    completedMinutes: 5,
+    streakDays: 1,
+  });
 });
 
 it('does not count free sessions', async () => {
   await saveSession(store, buildSession({mode: 'free', durationSec: 600}));
   await saveTraining({durationSec: 60});
 
-  expect(await loadProgress()).toMatchObject({doneMin: 1, streakDays: 0});
+  expect(await loadProgress()).toMatchObject({
+    completedMinutes: 1,
+    streakDays: 0,
+  });
 });
 
 it('does not add a checkpoint to its own session', async () => {
   await saveTraining({id: 'session', durationSec: 120});
   await saveTraining({id: 'session', durationSec: 180});
 
-  expect(await loadProgress()).toMatchObject({doneMin: 3, streakDays: 0});
+  expect(await loadProgress()).toMatchObject({
+    completedMinutes: 3,
+    streakDays: 0,
+  });
 });
 
 it.each([

@@ -42,7 +42,7 @@ it('keeps the name and battery bit of an earlier advertisement', () => {
   sendAdvertisement('strap', -85);
 
   expect(scanner.getState().straps).toMatchObject([
-    {name: 'Polar H10', isBatteryOk: false, signalLevel: 'weak'},
+    {name: 'Polar H10', isBatteryOk: false, rssiLevel: 'weak'},
   ]);
 });
 

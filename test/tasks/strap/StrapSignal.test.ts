@@ -16,9 +16,9 @@ function collectRrIntervals(packets) {
 
 it.each([0, 1, 2, 4, 9])(
   'emits all %i RR intervals of a packet in order',
-  count => {
+  intervalCount => {
     const rrIntervalsMs = Array.from(
-      {length: count},
+      {length: intervalCount},
       (_, index) => 500 + index,
     );
 

@@ -8,7 +8,7 @@ import {BreathingSessionController} from '../../../src/tasks/breathing/Breathing
 import {SwingTracker} from '../../../src/tasks/breathing/SwingTracker';
 import {StrapSignal} from '../../../src/tasks/strap/StrapSignal';
 
-/** Delivers the scenario's byte packets in order, each up to getLatencyMs() late. */
+/** Delivers the scenario's byte packets in order, each up to `getLatencyMs()` late. */
 function runSweep(getLatencyMs) {
   const controller = new BreathingSessionController(RESONANCE_PLAN);
   const signal = new StrapSignal();

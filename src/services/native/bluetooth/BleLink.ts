@@ -12,7 +12,7 @@ import {
   HEART_RATE_SERVICE_UUID,
 } from './gatt';
 
-// CBError.peerRemovedPairingInformation, which BleIOSErrorCode lacks.
+// `CBError.peerRemovedPairingInformation`, which BleIOSErrorCode lacks.
 const IOS_PAIRING_REMOVED_CODE: number = 14;
 
 function getFailureReason(error: unknown): DisconnectReason {
@@ -27,7 +27,7 @@ type BleLinkOptions = {
   strapId: string;
   timeoutMs: number;
   listener: ConnectionListener;
-  /** Whether a newer open link uses strapId. */
+  /** Whether a newer open link uses `strapId`. */
   isSuperseded: () => boolean;
 };
 
@@ -41,7 +41,7 @@ export class BleLink {
 
   constructor(readonly options: BleLinkOptions) {}
 
-  /** Waits for previousTeardown, whose native cancel would abort this attempt. */
+  /** Waits for `previousTeardown`, whose native cancel would abort this attempt. */
   openLink(previousTeardown: Promise<void>): void {
     // The native timeout covers neither discovery nor a call that never settles.
     this.deadlineTimer = setTimeout(
@@ -74,7 +74,7 @@ export class BleLink {
     this.hasCalledConnect = true;
     await manager.connectToDevice(strapId, {timeout: timeoutMs});
     if (this.isClosed) {
-      // The native connect succeeded after closeLink had cancelled it.
+      // The native connect succeeded after `closeLink` had cancelled it.
       return isSuperseded() ? undefined : this.cancelConnection();
     }
 

@@ -130,7 +130,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 
   it('delivers each interval once while the listeners of three earlier links fire', async () => {
     await pairStrap();
-    for (let count = 0; count < 3; count++) {
+    for (let reconnectIndex = 0; reconnectIndex < 3; reconnectIndex++) {
       await reconnectStrap();
     }
     sendPacket();

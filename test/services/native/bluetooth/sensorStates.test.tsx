@@ -16,7 +16,7 @@ import {
 import {createBleStrapSource} from './createBleStrapSource';
 
 // Each Sensor state announces its title.
-const getShownTitles = () =>
+const getAnnouncedTitles = () =>
   AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
 describe.each(PLATFORMS)('on %s', platform => {
@@ -95,7 +95,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
 
     it('never shows that Bluetooth is off', () => {
-      expect(getShownTitles()).toEqual([
+      expect(getAnnouncedTitles()).toEqual([
         'Checking Bluetooth…',
         'Looking for straps…',
       ]);
@@ -126,7 +126,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
 
     it('reports the failure, never "No strap found"', () => {
-      expect(getShownTitles().slice(1)).toEqual([
+      expect(getAnnouncedTitles().slice(1)).toEqual([
         'Looking for straps…',
         'The search didn’t start',
       ]);

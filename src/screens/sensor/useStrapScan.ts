@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useServices} from '../contexts/ServicesContext';
-import {StrapScanner} from '../tasks/strap/StrapScanner';
-import {useAppStateChange} from './useAppStateChange';
-import {useObservableState} from './useObservableState';
+import {useServices} from '../../contexts/ServicesContext';
+import {useAppStateChange} from '../../hooks/useAppStateChange';
+import {useObservableState} from '../../hooks/useObservableState';
+import {StrapScanner} from '../../tasks/strap/StrapScanner';
 
 /** Scans while mounted and in the foreground. Bluetooth must be powered on. */
 export function useStrapScan() {

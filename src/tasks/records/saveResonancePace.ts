@@ -1,7 +1,7 @@
 import type {RecordStore} from '../../storage/RecordStore';
 import {
   createSaveTrainingStateCommand,
-  getTrainingState,
+  loadTrainingState,
 } from '../../storage/trainingRepository';
 
 export function saveResonancePace(
@@ -9,7 +9,7 @@ export function saveResonancePace(
   resonancePaceBpm: number,
 ): Promise<void> {
   return store.writeBatch(async () => {
-    const state = await getTrainingState(store);
+    const state = await loadTrainingState(store);
     return [createSaveTrainingStateCommand({...state, resonancePaceBpm})];
   });
 }

@@ -5,18 +5,18 @@ import {
 } from '../../domain/records/Reading';
 import {getSingleDayRange, type LocalDate} from '../../domain/time/localDate';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
-import {findRecordDateRange} from '../../storage/findRecordDateRange';
 import {
   findLatestReading,
   listReadingsByDate,
 } from '../../storage/readingRepository';
+import {findRecordDateRange} from '../../storage/recordRepository';
 import type {RecordStore} from '../../storage/RecordStore';
-import {loadTrainingProgress} from '../training/loadTrainingProgress';
 import {loadReadingAssessment} from './loadReadingAssessment';
+import {loadTrainingProgress} from './loadTrainingProgress';
 
 export type HomeSummary = {
   hasRecords: boolean;
-  training: TrainingProgress;
+  trainingProgress: TrainingProgress;
   latestReading: ReadingSummary | null;
   hasReadingToday: boolean;
   /** The assessment of today's latest good or fair reading. */
@@ -34,7 +34,7 @@ export async function loadHomeSummary(
   const reliableReading = todayReadings.filter(isReliableReading).at(-1);
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,
-    training: await loadTrainingProgress(store, today),
+    trainingProgress: await loadTrainingProgress(store, today),
     latestReading: await findLatestReading(store),
     hasReadingToday: todayReadings.length > 0,
     todayAssessment: reliableReading

@@ -1,9 +1,9 @@
-export type SignalLevel = 'strong' | 'medium' | 'weak';
+export type RssiLevel = 'strong' | 'medium' | 'weak';
 
 const MIN_STRONG_RSSI_DBM = -65;
 const MIN_MEDIUM_RSSI_DBM = -80;
 
-export function getSignalLevel(rssiDbm: number): SignalLevel {
+export function getRssiLevel(rssiDbm: number): RssiLevel {
   if (rssiDbm >= MIN_STRONG_RSSI_DBM) {
     return 'strong';
   }

@@ -7,7 +7,7 @@ import type {ReadingSummary} from '../../domain/records/Reading';
 import {listReadingsByTime} from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
 
-/** Compares reading, saved or not, with the stored readings before it. */
+/** Compares `reading`, saved or not, with the stored readings before it. */
 export async function loadReadingAssessment(
   store: RecordStore,
   reading: ReadingSummary,

@@ -1,8 +1,8 @@
-import {loadTrends} from '../../../src/tasks/records/loadTrends';
+import {loadTrends} from '../../../src/tasks/queries/loadTrends';
 import {createInMemoryStore} from '../../fakes/createInMemoryDatabase';
 import {createDailyReadings, seedReadings} from '../../support/records';
 
-async function loadTrendsOf(readings) {
+async function loadSeededTrends(readings) {
   const store = await createInMemoryStore();
   await seedReadings(store, readings);
   return loadTrends(store, '2027-01-04');
@@ -11,7 +11,7 @@ async function loadTrendsOf(readings) {
 it.each([7, 30])(
   'averages today and the previous dates of a %i-day window',
   async dayCount => {
-    const {windows} = await loadTrendsOf([
+    const {windows} = await loadSeededTrends([
       {daysAgo: dayCount, rmssdMs: 100},
       {daysAgo: dayCount - 1, rmssdMs: 40},
       {daysAgo: 0, rmssdMs: 60},
@@ -22,7 +22,7 @@ it.each([7, 30])(
 );
 
 it('represents a missing day as a gap', async () => {
-  const {windows} = await loadTrendsOf([
+  const {windows} = await loadSeededTrends([
     {daysAgo: 2, rmssdMs: 40},
     {daysAgo: 0, rmssdMs: 60},
   ]);
@@ -40,7 +40,7 @@ it('represents a missing day as a gap', async () => {
 
 it('leaves poor readings out of every mean', async () => {
   const tags = {sleep: '3'};
-  const trends = await loadTrendsOf([
+  const trends = await loadSeededTrends([
     {daysAgo: 1, rmssdMs: 40, tags},
     {rmssdMs: 150, qualityGrade: 'poor', tags},
   ]);
@@ -51,7 +51,7 @@ it('leaves poor readings out of every mean', async () => {
 });
 
 it('averages readiness over the readings that have a light', async () => {
-  const {windows} = await loadTrendsOf(
+  const {windows} = await loadSeededTrends(
     createDailyReadings([48, 50, 52, 50, 50, 55, 20]),
   );
 
@@ -62,7 +62,7 @@ it('averages readiness over the readings that have a light', async () => {
 });
 
 it('names the time of day with the highest mean RMSSD', async () => {
-  const {timesOfDay} = await loadTrendsOf([
+  const {timesOfDay} = await loadSeededTrends([
     {time: '2025-06-01T18:00', rmssdMs: 60},
     {rmssdMs: 40},
   ]);
@@ -71,13 +71,15 @@ it('names the time of day with the highest mean RMSSD', async () => {
 });
 
 it('names no best time of day when only one has readings', async () => {
-  const {timesOfDay} = await loadTrendsOf(createDailyReadings([40, 50, 60]));
+  const {timesOfDay} = await loadSeededTrends(
+    createDailyReadings([40, 50, 60]),
+  );
 
   expect(timesOfDay.bestTimeOfDay).toBeNull();
 });
 
 it('has no mean without a tag that every reading has', async () => {
-  const {tags} = await loadTrendsOf([{tags: {alcohol: 'no'}}]);
+  const {tags} = await loadSeededTrends([{tags: {alcohol: 'no'}}]);
 
   expect(tags.impacts[0].withoutTag).toEqual({
     readingCount: 0,

@@ -1,4 +1,4 @@
-import {loadExportPreview} from '../../../src/tasks/export/loadExportPreview';
+import {loadExportPreview} from '../../../src/tasks/queries/loadExportPreview';
 import {createInMemoryStore} from '../../fakes/createInMemoryDatabase';
 import {seedReadings, seedSessions} from '../../support/records';
 

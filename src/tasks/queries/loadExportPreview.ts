@@ -8,8 +8,11 @@ import {
   getSingleDayRange,
   toLocalDate,
 } from '../../domain/time/localDate';
-import {countRecords, type RecordCounts} from '../../storage/countRecords';
-import {findRecordDateRange} from '../../storage/findRecordDateRange';
+import {
+  countRecords,
+  findRecordDateRange,
+  type RecordCounts,
+} from '../../storage/recordRepository';
 import type {RecordStore} from '../../storage/RecordStore';
 import {
   listDailyMinutes,
@@ -34,7 +37,7 @@ async function loadReportChart(
   );
 }
 
-/** A null selectedRange selects all records, or today when there are none. */
+/** A null `selectedRange` selects all records, or today when there are none. */
 export async function loadExportPreview(
   store: RecordStore,
   format: ExportFormat,

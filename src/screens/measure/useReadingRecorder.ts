@@ -1,14 +1,17 @@
 import {useEffect, useState} from 'react';
-import {useStrapConnection} from '../contexts/StrapContext';
+import {useStrapConnection} from '../../contexts/StrapContext';
+import {useAppStateChange} from '../../hooks/useAppStateChange';
+import {
+  useObservableState,
+  useObservableStatus,
+} from '../../hooks/useObservableState';
+import {useScreenWakeLock} from '../../hooks/useScreenWakeLock';
 import {
   type ReadingOptions,
   ReadingRecorder,
   type ReadingRecorderState,
-} from '../tasks/reading/ReadingRecorder';
-import {combineSubscriptions} from '../utils/Emitter';
-import {useAppStateChange} from './useAppStateChange';
-import {useObservableState, useObservableStatus} from './useObservableState';
-import {useScreenWakeLock} from './useScreenWakeLock';
+} from '../../tasks/reading/ReadingRecorder';
+import {combineSubscriptions} from '../../utils/Emitter';
 
 /** Starts a reading on mount. Later values of options are ignored. */
 export function useReadingRecorder(

@@ -6,7 +6,7 @@ import {
 } from '../../domain/training/trainingProgram';
 import type {RecordStore} from '../../storage/RecordStore';
 import {listSessionsByDate} from '../../storage/sessionRepository';
-import {getTrainingState} from '../../storage/trainingRepository';
+import {loadTrainingState} from '../../storage/trainingRepository';
 
 export async function loadTrainingProgress(
   store: RecordStore,
@@ -14,7 +14,7 @@ export async function loadTrainingProgress(
 ): Promise<TrainingProgress> {
   const sessions = await listSessionsByDate(store, getSingleDayRange(today));
   return getTrainingProgress(
-    await getTrainingState(store),
+    await loadTrainingState(store),
     today,
     sumTrainingSec(sessions),
   );

@@ -1,7 +1,7 @@
 import {ProgressRing} from './charts/ProgressRing';
 import {Icon} from './Icon';
 
-export function BreathEmblem() {
+export function BreathingIcon() {
   return (
     <ProgressRing fraction={0} isDecorative>
       <Icon name="weather-windy" size={84} color="primary" />

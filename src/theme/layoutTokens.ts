@@ -1,6 +1,6 @@
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24} as const;
 
-export const RADIUS = 10;
+export const CORNER_RADIUS = 10;
 
 export const MIN_TOUCH_SIZE = 48;
 
