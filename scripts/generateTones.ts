@@ -17,7 +17,7 @@ type ToneDefinition = {
   noteDurationSec: number;
 };
 
-// The contour identifies the cue: rising, level, falling, or an arpeggio.
+// The contour identifies the cue: rising, level, falling, arpeggio or repeated.
 // Phone speakers reproduce little below 400 Hz.
 const TONES: Record<Cue, ToneDefinition> = {
   inhale: {
@@ -35,6 +35,11 @@ const TONES: Record<Cue, ToneDefinition> = {
     frequenciesHz: [523.25, 659.25, 783.99, 1046.5],
     noteIntervalSec: 0.24,
     noteDurationSec: 1.4,
+  },
+  alert: {
+    frequenciesHz: [466.16, 466.16, 466.16],
+    noteIntervalSec: 0.3,
+    noteDurationSec: 0.3,
   },
 };
 

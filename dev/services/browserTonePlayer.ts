@@ -1,3 +1,4 @@
+import alertUrl from '../../android/app/src/main/res/raw/tone_alert.wav';
 import completionUrl from '../../android/app/src/main/res/raw/tone_completion.wav';
 import exhaleUrl from '../../android/app/src/main/res/raw/tone_exhale.wav';
 import holdUrl from '../../android/app/src/main/res/raw/tone_hold.wav';
@@ -9,6 +10,7 @@ const TONE_URLS = {
   hold: holdUrl,
   exhale: exhaleUrl,
   completion: completionUrl,
+  alert: alertUrl,
 };
 
 export const browserTonePlayer: TonePlayer = {

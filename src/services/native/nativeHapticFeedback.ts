@@ -22,6 +22,7 @@ const PATTERNS: Record<Cue, HapticEvent[]> = {
     createPulse(350, 200),
     createPulse(700, 200),
   ],
+  alert: [createPulse(0, 450), createPulse(600, 450)],
 };
 
 export const nativeHapticFeedback: HapticFeedback = {

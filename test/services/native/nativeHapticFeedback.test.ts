@@ -10,7 +10,7 @@ it('uses a distinct pattern for each cue', () => {
   expect(
     new Set(triggerPattern.mock.calls.map(([events]) => JSON.stringify(events)))
       .size,
-  ).toBe(4);
+  ).toBe(5);
 });
 
 it("overrides Android's silent mode", () => {
