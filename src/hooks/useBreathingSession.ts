@@ -1,52 +1,45 @@
 import {useEffect, useState} from 'react';
 import {useRecordStore} from '../contexts/RecordStoreContext';
+import {useServices} from '../contexts/ServicesContext';
+import {useSettings} from '../contexts/SettingsContext';
 import {useStrapConnection} from '../contexts/StrapContext';
 import type {SessionPlan} from '../domain/breathing/SessionPlan';
-import {BreathingSessionController} from '../tasks/breathing/BreathingSessionController';
-import {SessionRecorder} from '../tasks/breathing/SessionRecorder';
-import {SwingTracker} from '../tasks/breathing/SwingTracker';
-import {combineSubscriptions} from '../utils/Emitter';
+import {BreathingSession} from '../tasks/breathing/BreathingSession';
+import {CuePlayer} from '../tasks/breathing/CuePlayer';
 import {useAppStateChange} from './useAppStateChange';
-import {useObservableStatus} from './useObservableState';
+import {useObservableState, useObservableStatus} from './useObservableState';
 import {useScreenWakeLock} from './useScreenWakeLock';
+import {useStrapLease} from './useStrapLease';
 
-export type BreathingSession = {
-  controller: BreathingSessionController;
-  swingTracker: SwingTracker;
-  recorder: SessionRecorder;
-};
-
-/** Starts a session on mount. Later values of plan are ignored. */
-export function useBreathingSession(plan: SessionPlan): BreathingSession {
+/**
+ * Starts a session on mount; later values of `plan` are ignored. While
+ * `isStrapUsed`, the session keeps the paired strap connected.
+ */
+export function useBreathingSession(
+  plan: SessionPlan,
+  {isStrapUsed}: {isStrapUsed: boolean},
+): BreathingSession {
+  const {tonePlayer, hapticFeedback} = useServices();
+  const {settings} = useSettings();
   const store = useRecordStore();
   const {signal} = useStrapConnection();
-  const [controller] = useState(() => new BreathingSessionController(plan));
-  const [swingTracker] = useState(() => new SwingTracker(controller));
-  const [recorder] = useState(
-    () => new SessionRecorder(store, controller, swingTracker),
-  );
-
-  useEffect(() => {
-    // The tracker subscribes first: it must exclude a stopped cycle before the save.
-    const unsubscribe = combineSubscriptions(
-      swingTracker.trackSignal(signal),
-      recorder.saveOnFinish(),
-    );
-    controller.resumeSession();
-    return () => {
-      unsubscribe();
-      controller.dispose();
-    };
-  }, [controller, swingTracker, recorder, signal]);
-
-  useAppStateChange({
-    onBackground: () => {
-      controller.handleBackground();
-      recorder.saveCheckpoint();
-    },
-    onForeground: () => controller.handleForeground(),
+  const [session] = useState(() => {
+    const cuePlayer = new CuePlayer(tonePlayer, hapticFeedback);
+    return new BreathingSession({plan, store, signal, cuePlayer, settings});
   });
-  useScreenWakeLock(useObservableStatus(controller) === 'running');
+  const isInProgress = useObservableState(session.recorder) === 'inProgress';
 
-  return {controller, swingTracker, recorder};
+  useEffect(() => session.startSession(), [session]);
+  useAppStateChange({
+    onInactive: session.handleInactive,
+    onBackground: session.handleBackground,
+    onForeground: session.handleForeground,
+  });
+  useScreenWakeLock(useObservableStatus(session.controller) === 'running');
+  useStrapLease({
+    isActive: isStrapUsed && isInProgress,
+    isKeptInBackground: true,
+  });
+
+  return session;
 }

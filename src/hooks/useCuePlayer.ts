@@ -7,10 +7,7 @@ export function useCuePlayer(): CuePlayer {
   const {tonePlayer, hapticFeedback} = useServices();
   const [cuePlayer] = useState(() => new CuePlayer(tonePlayer, hapticFeedback));
 
-  useEffect(() => {
-    cuePlayer.loadTones();
-    return () => cuePlayer.dispose();
-  }, [cuePlayer]);
+  useEffect(() => cuePlayer.loadTones(), [cuePlayer]);
 
   return cuePlayer;
 }

@@ -1,4 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {advanceSeconds} from './clock';
 
 export async function pressControl(role, name) {
@@ -13,6 +14,12 @@ export const getTab = name =>
 
 export async function openTab(name) {
   fireEvent.press(getTab(name));
+  await advanceSeconds(0);
+}
+
+/** Sends Android's Back to the open dialog. */
+export async function dismissDialog() {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   await advanceSeconds(0);
 }
 

@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
+import {useCloseScreen} from '../../hooks/useExitGuard';
 import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {IconButton} from '../controls/IconButton';
@@ -10,7 +10,7 @@ const BACK_ICONS = {back: 'arrow-left', close: 'close'} as const;
 
 export type ScreenHeaderProps = {
   title: string;
-  /** Both kinds call `navigation.goBack`. */
+  /** Selects the icon and label; both kinds close the screen. */
   backButton?: keyof typeof BACK_ICONS;
   headerRight?: ReactNode;
 };
@@ -21,14 +21,14 @@ export function ScreenHeader({
   headerRight,
 }: ScreenHeaderProps) {
   const {t} = useLocale();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View style={styles.header}>
       {backButton && (
         <IconButton
           icon={BACK_ICONS[backButton]}
           label={t(`common.${backButton}`)}
-          onPress={navigation.goBack}
+          onPress={closeScreen}
         />
       )}
       <AppText

@@ -1,4 +1,6 @@
 import {BeatChart} from '../../components/charts/BeatChart';
+import {CoherencePanel} from '../../components/session/CoherencePanel';
+import {SessionPlayer} from '../../components/session/SessionPlayer';
 import {
   createPacedPlan,
   MAX_SESSION_DURATION_MINUTES,
@@ -6,8 +8,6 @@ import {
 import {useBreathingSession} from '../../hooks/useBreathingSession';
 import {useObservableState} from '../../hooks/useObservableState';
 import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
-import {CoherencePanel} from '../session/CoherencePanel';
-import {SessionPlayer} from '../session/SessionPlayer';
 
 function HeartRateCurve({swingTracker}: {swingTracker: SwingTracker}) {
   const {rrRaw, rrClean} = useObservableState(swingTracker);
@@ -21,12 +21,12 @@ type Props = {paceBpm: number; onSaved: (sessionId: string) => void};
 export function CoherenceLivePlayer({paceBpm, onSaved}: Props) {
   const session = useBreathingSession(
     createPacedPlan('free', paceBpm, MAX_SESSION_DURATION_MINUTES),
+    {isStrapUsed: true},
   );
   return (
     <SessionPlayer
       session={session}
-      isStrapUsed
-      extraContentHeight={200}
+
       onSaved={onSaved}>
       <CoherencePanel swingTracker={session.swingTracker} />
       <HeartRateCurve swingTracker={session.swingTracker} />

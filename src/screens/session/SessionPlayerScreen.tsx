@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {LinkButton} from '../../components/controls/LinkButton';
+import {CoherencePanel} from '../../components/session/CoherencePanel';
+import {SessionPlayer} from '../../components/session/SessionPlayer';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import {useBreathingSession} from '../../hooks/useBreathingSession';
 import type {StackScreenProps} from '../../navigation/routes';
-import {CoherencePanel} from './CoherencePanel';
-import {SessionPlayer} from './SessionPlayer';
 
 export function SessionPlayerScreen({
   navigation,
@@ -15,17 +15,16 @@ export function SessionPlayerScreen({
   const {t} = useLocale();
   const {pairedSensorId} = useSettings().settings;
   const connection = useStrapConnection();
-  const session = useBreathingSession(route.params.plan);
-
-  // Without an open link, Bluetooth is untouched until the user requests it.
+  // While `isStrapUsed` is false, the session makes no Bluetooth or permission call.
   const [isStrapUsed, setIsStrapUsed] = useState(
     connection.getState().status === 'connected',
   );
+  const session = useBreathingSession(route.params.plan, {isStrapUsed});
 
   return (
     <SessionPlayer
       session={session}
-      isStrapUsed={isStrapUsed}
+
       onSaved={sessionId => navigation.replace('SessionSummary', {sessionId})}>
       {isStrapUsed && <CoherencePanel swingTracker={session.swingTracker} />}
       {!isStrapUsed && pairedSensorId !== null && (

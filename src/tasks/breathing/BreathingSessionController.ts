@@ -23,7 +23,7 @@ export type SessionClockState = ClockStatus & {
   /** Active time in whole ms; negative during the start delay. */
   elapsedMs: number;
   /** null during the start delay. */
-  position: PacerPosition | null;
+  pacerPosition: PacerPosition | null;
 };
 
 /** The session clock. Every deadline derives from `originMs`, so timer error never accumulates. */
@@ -36,16 +36,23 @@ export class BreathingSessionController extends ObservableState<SessionClockStat
   private timer?: ReturnType<typeof setTimeout>;
 
   constructor(readonly plan: SessionPlan) {
-    super({status: 'idle', elapsedMs: -START_DELAY_MS, position: null});
+    super({status: 'idle', elapsedMs: -START_DELAY_MS, pacerPosition: null});
     this.durationMs = getPlanDurationMs(plan);
   }
 
   subscribeToCues = this.cueEmitter.subscribe;
 
-  /** Starts an idle session or continues a paused one. */
+  /** Starts the clock, or restarts its timer after `clearTimer`. */
+  startSession(): void {
+    const {status} = this.getState();
+    if (status === 'idle' || status === 'running') {
+      this.runClock(this.getElapsedMs());
+    }
+  }
+
   resumeSession = (): void => {
     const {status, elapsedMs} = this.getState();
-    if (status === 'idle' || status === 'paused') {
+    if (status === 'paused') {
       this.runClock(elapsedMs);
     }
   };
@@ -88,7 +95,7 @@ export class BreathingSessionController extends ObservableState<SessionClockStat
     }
   }
 
-  dispose(): void {
+  clearTimer(): void {
     clearTimeout(this.timer);
   }
 
@@ -147,7 +154,8 @@ export class BreathingSessionController extends ObservableState<SessionClockStat
     this.setState({
       ...clockStatus,
       elapsedMs: Math.min(elapsedMs, this.durationMs),
-      position: elapsedMs < 0 ? null : getPacerPosition(this.plan, elapsedMs),
+      pacerPosition:
+        elapsedMs < 0 ? null : getPacerPosition(this.plan, elapsedMs),
     });
   }
 }

@@ -1,12 +1,13 @@
 import {type Cue, CUES} from '../../domain/breathing/Cue';
 import type {HapticFeedback} from '../../services/HapticFeedback';
 import type {Tone, TonePlayer} from '../../services/TonePlayer';
+import type {Unsubscribe} from '../../utils/Emitter';
 import {logError} from '../../utils/logError';
 
 /** A `toneVolume` of 0 plays no tone. */
-type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
+export type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
 
-/** Plays one tone and releases it: iOS replays a loaded tone after an interruption. */
+/** Loads the inhale tone, plays it once and releases it. */
 export function playSampleTone(tonePlayer: TonePlayer, volume: number): void {
   tonePlayer
     .loadTone('inhale')
@@ -16,54 +17,42 @@ export function playSampleTone(tonePlayer: TonePlayer, volume: number): void {
 
 /** Plays the tone and the vibration of a cue. An audio failure never stops a session. */
 export class CuePlayer {
-  private readonly tones = new Map<Cue, Tone>();
-  private completionPlayback: Promise<void> = Promise.resolve();
-  private isDisposed = false;
+  private tones = new Map<Cue, Tone>();
+  private endTonePlayback: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly tonePlayer: TonePlayer,
     private readonly hapticFeedback: HapticFeedback,
   ) {}
 
-  loadTones(): void {
-    this.isDisposed = false;
-    for (const cue of CUES) {
-      this.loadTone(cue).catch(logError);
-    }
+  /** The returned function releases every tone; a playing end tone finishes first. */
+  loadTones(): Unsubscribe {
+    const tones = new Map<Cue, Tone>();
+    this.tones = tones;
+    const loading = Promise.all(
+      CUES.map(cue =>
+        this.tonePlayer
+          .loadTone(cue)
+          .then(tone => tones.set(cue, tone), logError),
+      ),
+    );
+    return () => {
+      Promise.all([loading, this.endTonePlayback]).then(() =>
+        tones.forEach(tone => tone.releaseTone()),
+      );
+    };
   }
 
   playCue(cue: Cue, {toneVolume, isVibrationEnabled}: CueOptions): void {
     const tone = this.tones.get(cue);
     if (tone && toneVolume > 0) {
       const playback = tone.playTone(toneVolume).catch(logError);
-      if (cue === 'completion') {
-        this.completionPlayback = playback;
+      if (cue === 'completion' || cue === 'alert') {
+        this.endTonePlayback = playback;
       }
     }
     if (isVibrationEnabled) {
       this.hapticFeedback.playVibration(cue);
-    }
-  }
-
-  /** Releases every tone; a playing completion tone ends first. */
-  dispose(): void {
-    this.isDisposed = true;
-    for (const [cue, tone] of this.tones) {
-      if (cue === 'completion') {
-        this.completionPlayback.then(() => tone.releaseTone());
-      } else {
-        tone.releaseTone();
-      }
-    }
-    this.tones.clear();
-  }
-
-  private async loadTone(cue: Cue): Promise<void> {
-    const tone = await this.tonePlayer.loadTone(cue);
-    if (this.isDisposed) {
-      tone.releaseTone();
-    } else {
-      this.tones.set(cue, tone);
     }
   }
 }

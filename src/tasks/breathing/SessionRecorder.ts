@@ -3,7 +3,6 @@ import {calculateMeanSwing} from '../../domain/breathing/analyzeSwing';
 import {createSession} from '../../domain/records/createSession';
 import {evaluateSweep} from '../../domain/training/resonance';
 import type {RecordStore} from '../../storage/RecordStore';
-import type {Unsubscribe} from '../../utils/Emitter';
 import {logError} from '../../utils/logError';
 import {ObservableState} from '../../utils/ObservableState';
 import {saveSession} from '../records/saveSession';
@@ -11,13 +10,17 @@ import type {BreathingSessionController} from './BreathingSessionController';
 import type {SwingTracker} from './SwingTracker';
 
 const MIN_SAVED_DURATION_MS = 30_000;
+const CHECKPOINT_INTERVAL_MS = 10_000;
 
-type SaveStatus = 'inProgress' | 'tooShort' | 'saving' | 'saved' | 'failed';
+export type SaveStatus =
+  'inProgress' | 'tooShort' | 'saving' | 'saved' | 'failed';
 
-/** Writes the Session record of a running or finished session. */
+/** Writes the `Session` record of a running or finished session. */
 export class SessionRecorder extends ObservableState<SaveStatus> {
   readonly sessionId = createUuid();
   private readonly startedAtEpochMs = Date.now();
+  /** The `elapsedMs` from which `saveCheckpointIfDue` writes. */
+  private nextCheckpointMs = MIN_SAVED_DURATION_MS;
 
   constructor(
     private readonly store: RecordStore,
@@ -27,20 +30,21 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
     super('inProgress');
   }
 
-  saveOnFinish(): Unsubscribe {
-    return this.controller.subscribe(() => {
-      const {status} = this.controller.getState();
-      if (status === 'completed' || status === 'stopped') {
-        this.saveFinishedSession();
-      }
-    });
-  }
-
   hasMinimumDuration(): boolean {
     return this.controller.getState().elapsedMs >= MIN_SAVED_DURATION_MS;
   }
 
-  /** Stores the progress so far, in case the process is terminated. */
+  saveCheckpointIfDue(): void {
+    const {elapsedMs} = this.controller.getState();
+    if (elapsedMs >= this.nextCheckpointMs) {
+      this.nextCheckpointMs =
+        (Math.floor(elapsedMs / CHECKPOINT_INTERVAL_MS) + 1) *
+        CHECKPOINT_INTERVAL_MS;
+      this.saveCheckpoint();
+    }
+  }
+
+  /** Upserts the record of an unfinished session, in case the process is terminated. */
   saveCheckpoint(): void {
     if (this.getState() === 'inProgress' && this.hasMinimumDuration()) {
       // `saveFinishedSession` repeats this write and reports its failure.

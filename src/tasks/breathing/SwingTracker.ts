@@ -4,9 +4,7 @@ import {
   type SwingAnalysis,
 } from '../../domain/breathing/analyzeSwing';
 import type {PacerPosition} from '../../domain/breathing/SessionPlan';
-import {combineSubscriptions, type Unsubscribe} from '../../utils/Emitter';
 import {ObservableState} from '../../utils/ObservableState';
-import type {StrapSignal} from '../strap/StrapSignal';
 import type {BreathingSessionController} from './BreathingSessionController';
 
 // Covers the 60 s curve and the neighbors that classify its oldest beats.
@@ -41,34 +39,30 @@ export class SwingTracker extends ObservableState<LiveSwing> {
     }));
   }
 
-  trackSignal(signal: StrapSignal): Unsubscribe {
-    return combineSubscriptions(
-      this.controller.subscribe(() => this.handleClockChange()),
-      signal.subscribeToRrIntervals(rrIntervalsMs =>
-        this.addBeats(rrIntervalsMs),
-      ),
-      signal.subscribeToLoss(() => this.handleSignalLoss()),
-    );
-  }
-
+  /** The current cycle is unusable until the session completes. */
   analyzeBlocks(): SwingAnalysis[] {
-    return this.blockLogs.map(log =>
-      analyzeSwing(log.beats, log.interruptedCycleIndexes),
-    );
+    const {status, pacerPosition} = this.controller.getState();
+    return this.blockLogs.map((log, blockIndex) => {
+      const unusableCycleIndexes = new Set(log.interruptedCycleIndexes);
+      if (status !== 'completed' && pacerPosition?.blockIndex === blockIndex) {
+        unusableCycleIndexes.add(pacerPosition.cycleIndex);
+      }
+      return analyzeSwing(log.beats, unusableCycleIndexes);
+    });
   }
 
-  private addBeats(rrIntervalsMs: readonly number[]): void {
-    const {status, position, elapsedMs} = this.controller.getState();
-    if (status !== 'running' || !position) {
+  addBeats(rrIntervalsMs: readonly number[]): void {
+    const {status, pacerPosition, elapsedMs} = this.controller.getState();
+    if (status !== 'running' || !pacerPosition) {
       return;
     }
     if (!this.lastBeatPosition) {
       // The signal began partway through this cycle.
-      this.markInterrupted(position);
+      this.markInterrupted(pacerPosition);
     }
-    this.lastBeatPosition = position;
+    this.lastBeatPosition = pacerPosition;
 
-    const {blockIndex, cycleIndex} = position;
+    const {blockIndex, cycleIndex} = pacerPosition;
     const log = this.blockLogs[blockIndex];
     const beats = rrIntervalsMs.map(rrMs => ({
       rrMs,
@@ -94,27 +88,27 @@ export class SwingTracker extends ObservableState<LiveSwing> {
     });
   }
 
-  private handleClockChange(): void {
-    const {status, position} = this.controller.getState();
+  handleClockChange(): void {
+    const {status, pacerPosition} = this.controller.getState();
     const isClockInterrupted = status !== 'running' && status !== 'completed';
     // The clock advances in the background, so it can resume in another cycle.
     if (isClockInterrupted || this.wasClockInterrupted) {
-      this.markInterrupted(position);
+      this.markInterrupted(pacerPosition);
     }
     this.wasClockInterrupted = isClockInterrupted;
   }
 
-  private handleSignalLoss(): void {
+  handleSignalLoss(): void {
     this.markInterrupted(this.lastBeatPosition);
     this.lastBeatPosition = null;
     this.trailingBeats = [];
     this.setState({swingBpm: null, rrRaw: [], rrClean: []});
   }
 
-  private markInterrupted(position: PacerPosition | null): void {
-    if (position) {
-      this.blockLogs[position.blockIndex].interruptedCycleIndexes.add(
-        position.cycleIndex,
+  private markInterrupted(pacerPosition: PacerPosition | null): void {
+    if (pacerPosition) {
+      this.blockLogs[pacerPosition.blockIndex].interruptedCycleIndexes.add(
+        pacerPosition.cycleIndex,
       );
     }
   }

@@ -36,23 +36,23 @@ async function createStreakUpdateCommand(
 }
 
 /**
- * Upserts `session` with the result of a completed sweep, and credits the date
- * of a training session. Idempotent.
+ * Upserts `session` with the result of a completed sweep, and updates the streak
+ * for a training session. Idempotent.
  */
 export function saveSession(
   store: RecordStore,
   session: Session,
-  sweep: SweepEvaluation | null = null,
+  sweepEvaluation: SweepEvaluation | null = null,
 ): Promise<void> {
   return store.writeBatch(async () => {
     const commands = [createSaveSessionCommand(session)];
     if (session.mode === 'training') {
       commands.push(await createStreakUpdateCommand(store, session));
     }
-    if (sweep) {
+    if (sweepEvaluation) {
       commands.push(
         createSaveResonanceResultCommand({
-          ...sweep,
+          ...sweepEvaluation,
           id: createUuid(),
           sessionId: session.id,
           date: session.startedAt,

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {advanceSeconds, setAppState} from '../../support/clock';
 import {createRepeatingScenario} from '../../support/createRepeatingScenario';
+import {listStoredSessions} from '../../support/records';
 import {createTestInstall, launchApp, renderApp} from '../../support/renderApp';
 import {
   connectStrap,
@@ -48,11 +49,17 @@ it('connects the paired strap with one tap', async () => {
   expect(screen.getByLabelText('Heart rate 63 bpm')).toBeOnTheScreen();
 });
 
-it('shows the swing of the last breath on a scale of 30 bpm', async () => {
+it('shows the swing of the last breath', async () => {
   await startSessionWithStrap();
   await advanceSeconds(22);
 
   expect(screen.getByText('Swing 6 bpm')).toBeOnTheScreen();
+});
+
+it('fills the coherence bar on a scale of 30 bpm', async () => {
+  await startSessionWithStrap();
+  await advanceSeconds(22);
+
   expect(
     screen.getByRole('progressbar', {name: 'Coherence'}),
   ).toHaveAccessibilityValue({now: 20});
@@ -72,6 +79,28 @@ it('shows the mean swing in the summary', async () => {
   await advanceSeconds(60);
 
   expect(screen.getByLabelText('Mean swing, 6 bpm')).toBeOnTheScreen();
+});
+
+describe('a swing that doubles in a cycle that is 90% complete', () => {
+  let store;
+  beforeEach(async () => {
+    const app = await startSessionWithStrap();
+    store = app.store;
+    await advanceSeconds(30);
+    act(() => app.strap.setScenario(createRepeatingScenario([1050, 880])));
+    await advanceSeconds(9);
+  });
+
+  it.each([
+    ['Stop', () => pressButton('Stop')],
+    ['a checkpoint', () => setAppState('inactive')],
+  ])('is not in the mean that %s saves', async (_, triggerSave) => {
+    await triggerSave();
+
+    expect(await listStoredSessions(store)).toMatchObject([
+      {durationSec: 39, meanSwingBpm: expect.closeTo(6, 1)},
+    ]);
+  });
 });
 
 it('keeps the link in the background during a session', async () => {

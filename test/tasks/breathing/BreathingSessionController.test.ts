@@ -12,7 +12,7 @@ function startSession(protocolId, durationMin) {
   controller.subscribeToCues(cue =>
     cues.push({cue, timeMs: performance.now() - originMs}),
   );
-  controller.resumeSession();
+  controller.startSession();
   jest.advanceTimersByTime(3000);
   return {controller, cues};
 }
@@ -92,7 +92,7 @@ describe('an 8 s stall from second 1 of Box', () => {
   });
 
   it('continues in the phase of second 9', () => {
-    expect(session.controller.getState().position).toMatchObject({
+    expect(session.controller.getState().pacerPosition).toMatchObject({
       phase: 'exhale',
       phaseElapsedMs: 1000,
     });
@@ -128,7 +128,7 @@ describe('pause', () => {
 
     expect(controller.getState()).toMatchObject({
       elapsedMs: 5500,
-      position: {phase: 'hold1', phaseElapsedMs: 1500},
+      pacerPosition: {phase: 'hold1', phaseElapsedMs: 1500},
     });
   });
 

@@ -1,22 +1,16 @@
 import {encodePacket} from '../../../dev/strap/packetStream';
 import {createProtocolPlan} from '../../../src/domain/breathing/SessionPlan';
-import {BreathingSessionController} from '../../../src/tasks/breathing/BreathingSessionController';
-import {SwingTracker} from '../../../src/tasks/breathing/SwingTracker';
-import {StrapSignal} from '../../../src/tasks/strap/StrapSignal';
+import {startBreathingSession} from '../../support/startBreathingSession';
 
 let controller;
 let signal;
 let tracker;
 
 // Cycles last 10 s.
-function startSession(durationMin = 1) {
-  controller = new BreathingSessionController(
+async function startSession(durationMin = 1) {
+  ({controller, signal, tracker} = await startBreathingSession(
     createProtocolPlan('coherence', durationMin),
-  );
-  signal = new StrapSignal();
-  tracker = new SwingTracker(controller);
-  tracker.trackSignal(signal);
-  controller.resumeSession();
+  ));
   jest.advanceTimersByTime(2500);
   signal.handlePacket(encodePacket(75, [800]));
   jest.advanceTimersByTime(500);
@@ -35,23 +29,23 @@ const getUsableCycleIndexes = () => [
   ...tracker.analyzeBlocks()[0].cycleSwingsBpm.keys(),
 ];
 
-it('uses every cycle after the first of a completed session', () => {
-  startSession();
+it('uses every cycle after the first of a completed session', async () => {
+  await startSession();
   sendBeats(60);
 
   expect(getUsableCycleIndexes()).toEqual([1, 2, 3, 4, 5]);
 });
 
-it('excludes the cycle that Stop interrupts', () => {
-  startSession();
+it('excludes the cycle that Stop interrupts', async () => {
+  await startSession();
   sendBeats(35);
   controller.stopSession();
 
   expect(getUsableCycleIndexes()).toEqual([1, 2]);
 });
 
-it('excludes the cycle that a pause interrupts', () => {
-  startSession();
+it('excludes the cycle that a pause interrupts', async () => {
+  await startSession();
   sendBeats(25);
   controller.pauseSession();
   controller.resumeSession();
@@ -60,8 +54,8 @@ it('excludes the cycle that a pause interrupts', () => {
   expect(getUsableCycleIndexes()).toEqual([1, 3, 4, 5]);
 });
 
-it('excludes the cycles that the background overlaps', () => {
-  startSession();
+it('excludes the cycles that the background overlaps', async () => {
+  await startSession();
   sendBeats(25);
   controller.handleBackground();
   sendBeats(20);
@@ -71,8 +65,8 @@ it('excludes the cycles that the background overlaps', () => {
   expect(getUsableCycleIndexes()).toEqual([1, 5]);
 });
 
-it('excludes both cycles of a signal loss that spans a boundary', () => {
-  startSession();
+it('excludes both cycles of a signal loss that spans a boundary', async () => {
+  await startSession();
   sendBeats(28);
   jest.advanceTimersByTime(6000);
   sendBeats(26);
@@ -80,8 +74,8 @@ it('excludes both cycles of a signal loss that spans a boundary', () => {
   expect(getUsableCycleIndexes()).toEqual([1, 4, 5]);
 });
 
-it('ignores beats received during a pause', () => {
-  startSession();
+it('ignores beats received during a pause', async () => {
+  await startSession();
   sendBeats(5);
   controller.pauseSession();
   sendBeats(20);
@@ -94,16 +88,16 @@ it.each([
   [21, 5],
 ])(
   'publishes the swing of the last complete breath after %i s',
-  (durationSec, expectedSwingBpm) => {
-    startSession();
+  async (durationSec, expectedSwingBpm) => {
+    await startSession();
     sendBeats(durationSec);
 
     expect(tracker.getState().swingBpm).toBe(expectedSwingBpm);
   },
 );
 
-it('limits live values to the trailing 70 s', () => {
-  startSession(30);
+it('limits live values to the trailing 70 s', async () => {
+  await startSession(30);
   sendBeats(600);
 
   expect(tracker.getState().rrClean).toHaveLength(71);

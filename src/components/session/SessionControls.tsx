@@ -2,19 +2,17 @@ import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Row';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useObservableStatus} from '../../hooks/useObservableState';
-import type {BreathingSessionController} from '../../tasks/breathing/BreathingSessionController';
+import {
+  useObservableState,
+  useObservableStatus,
+} from '../../hooks/useObservableState';
+import type {BreathingSession} from '../../tasks/breathing/BreathingSession';
 import {SPACING} from '../../theme/layoutTokens';
 
-type Props = {
-  controller: BreathingSessionController;
-  isMuted: boolean;
-  onToggleMute: () => void;
-};
-
-export function SessionControls({controller, isMuted, onToggleMute}: Props) {
+export function SessionControls({session}: {session: BreathingSession}) {
   const {t} = useLocale();
-  const isPaused = useObservableStatus(controller) === 'paused';
+  const {isMuted} = useObservableState(session);
+  const isPaused = useObservableStatus(session.controller) === 'paused';
   return (
     <Row style={styles.controls}>
       <IconButton
@@ -23,7 +21,7 @@ export function SessionControls({controller, isMuted, onToggleMute}: Props) {
         size={56}
         color="onPrimary"
         background="error"
-        onPress={controller.stopSession}
+        onPress={session.stopSession}
       />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
@@ -31,7 +29,7 @@ export function SessionControls({controller, isMuted, onToggleMute}: Props) {
         size={72}
         color="onPrimary"
         background="primary"
-        onPress={isPaused ? controller.resumeSession : controller.pauseSession}
+        onPress={isPaused ? session.resumeSession : session.pauseSession}
       />
       <IconButton
         icon={isMuted ? 'volume-off' : 'volume-high'}
@@ -39,7 +37,7 @@ export function SessionControls({controller, isMuted, onToggleMute}: Props) {
         size={56}
         color="primary"
         background="surface"
-        onPress={onToggleMute}
+        onPress={session.toggleMute}
       />
     </Row>
   );

@@ -4,17 +4,12 @@ import {
   evaluateSweep,
   RESONANCE_PLAN,
 } from '../../../src/domain/training/resonance';
-import {BreathingSessionController} from '../../../src/tasks/breathing/BreathingSessionController';
-import {SwingTracker} from '../../../src/tasks/breathing/SwingTracker';
-import {StrapSignal} from '../../../src/tasks/strap/StrapSignal';
+import {startBreathingSession} from '../../support/startBreathingSession';
 
 /** Delivers the scenario's byte packets in order, each up to `getLatencyMs()` late. */
-function runSweep(getLatencyMs) {
-  const controller = new BreathingSessionController(RESONANCE_PLAN);
-  const signal = new StrapSignal();
-  const tracker = new SwingTracker(controller);
-  tracker.trackSignal(signal);
-  controller.resumeSession();
+async function runSweep(getLatencyMs) {
+  const {controller, signal, tracker} =
+    await startBreathingSession(RESONANCE_PLAN);
 
   const startMs = performance.now();
   const stream = STRAP_SCENARIOS.resonance.createPacketStream();
@@ -28,8 +23,8 @@ function runSweep(getLatencyMs) {
   return evaluateSweep(tracker.analyzeBlocks());
 }
 
-it('measures a peak swing of about 20 bpm', () => {
-  const {blocks} = runSweep(() => 0);
+it('measures a peak swing of about 20 bpm', async () => {
+  const {blocks} = await runSweep(() => 0);
 
   expect(blocks.map(({meanSwingBpm}) => Math.round(meanSwingBpm))).toEqual([
     12, 16, 20, 16, 12,
@@ -38,13 +33,15 @@ it('measures a peak swing of about 20 bpm', () => {
 
 it.each([0, 1000, 2000, 3000, 4000])(
   'selects 5.5 when RR intervals arrive %i ms late',
-  latencyMs => {
-    expect(runSweep(() => latencyMs).bestPaceBpm).toBe(5.5);
+  async latencyMs => {
+    expect((await runSweep(() => latencyMs)).bestPaceBpm).toBe(5.5);
   },
 );
 
-it('selects 5.5 when the latency varies between 0 and 4 s', () => {
+it('selects 5.5 when the latency varies between 0 and 4 s', async () => {
   const getRandom = createRandom(11);
 
-  expect(runSweep(() => Math.round(4000 * getRandom())).bestPaceBpm).toBe(5.5);
+  expect(
+    (await runSweep(() => Math.round(4000 * getRandom()))).bestPaceBpm,
+  ).toBe(5.5);
 });
