@@ -2,7 +2,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {ErrorScreen} from './components/feedback/ErrorScreen';
-import {SettingsErrorDialog} from './components/feedback/SettingsErrorDialog';
+import {SettingsErrorDialog} from './components/feedback/SaveErrorDialog';
+import {EditorProvider} from './contexts/EditorContext';
 import {LocaleProvider} from './contexts/LocaleContext';
 import {RecordStoreProvider} from './contexts/RecordStoreContext';
 import {ReminderProvider} from './contexts/ReminderContext';
@@ -26,7 +27,9 @@ function AppContent() {
     <RecordStoreProvider value={launch.store}>
       <StrapProvider>
         <ReminderProvider>
-          <RootNavigator initialDraft={launch.draft} />
+          <EditorProvider storedDraft={launch.draft}>
+            <RootNavigator />
+          </EditorProvider>
         </ReminderProvider>
         <SettingsErrorDialog />
       </StrapProvider>

@@ -5,6 +5,8 @@ type ActionState<Failure> =
   {status: 'idle' | 'pending'} | ({status: 'failed'} & Failure);
 
 type AsyncAction<Args extends unknown[]> = ActionState<{
+  /** The arguments of the failed call. */
+  args: Args;
   retryAction: () => void;
 }> & {
   runAction: (...args: Args) => Promise<void>;
@@ -39,6 +41,6 @@ export function useAsyncAction<Args extends unknown[]>(
 
   // `retryAction` is created per render, so that it saves edits made after the failure.
   return state.status === 'failed'
-    ? {status: 'failed', runAction, retryAction: () => runAction(...state.args)}
+    ? {...state, runAction, retryAction: () => runAction(...state.args)}
     : {status: state.status, runAction};
 }

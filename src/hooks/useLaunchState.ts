@@ -1,35 +1,34 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useServices} from '../contexts/ServicesContext';
 import {useSettingsStore} from '../contexts/SettingsContext';
 import {findDraft, type ReadingDraft} from '../storage/draftRepository';
 import {openRecordStore, type RecordStore} from '../storage/RecordStore';
 import {logError} from '../utils/logError';
+import {useAsyncAction} from './useAsyncAction';
+
+type StoredData = {store: RecordStore; draft: ReadingDraft | null};
 
 type LaunchState =
   | {status: 'loading'}
   | {status: 'failed'; retryLaunch: () => void}
-  | {status: 'ready'; store: RecordStore; draft: ReadingDraft | null};
+  | ({status: 'ready'} & StoredData);
 
 /** Loads the settings, opens the database and finds an unsaved reading. */
 export function useLaunchState(): LaunchState {
   const {openDatabase, fileExporter} = useServices();
   const settingsStore = useSettingsStore();
-  const [state, setState] = useState<LaunchState>({status: 'loading'});
+  const [storedData, setStoredData] = useState<StoredData | null>(null);
 
+  // `runAction` ignores an effect rerun, which would migrate the database twice.
+  const loadAction = useAsyncAction(async () => {
+    await settingsStore.loadSettings();
+    const store = await openRecordStore(await openDatabase());
+    setStoredData({store, draft: await findDraft(store)});
+  });
+  const loadStoredData = useEffectEvent(loadAction.runAction);
   useEffect(() => {
-    async function loadStoredData() {
-      setState({status: 'loading'});
-      try {
-        await settingsStore.loadSettings();
-        const store = await openRecordStore(await openDatabase());
-        setState({status: 'ready', store, draft: await findDraft(store)});
-      } catch (error) {
-        logError(error);
-        setState({status: 'failed', retryLaunch: loadStoredData});
-      }
-    }
     loadStoredData();
-  }, [openDatabase, settingsStore]);
+  }, []);
 
   useEffect(() => {
     // Runs at launch, not after sharing: a share target can read its file after
@@ -37,5 +36,8 @@ export function useLaunchState(): LaunchState {
     fileExporter.clearExportCache().catch(logError);
   }, [fileExporter]);
 
-  return state;
+  if (loadAction.status === 'failed') {
+    return {status: 'failed', retryLaunch: loadAction.retryAction};
+  }
+  return storedData ? {status: 'ready', ...storedData} : {status: 'loading'};
 }

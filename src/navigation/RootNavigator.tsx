@@ -2,8 +2,12 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {PropsWithChildren} from 'react';
+import {AnnotationErrorDialog} from '../components/records/AnnotationError';
+import {useDraftEditor} from '../contexts/EditorContext';
 import {useSettings} from '../contexts/SettingsContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {CoherenceLiveScreen} from '../screens/coherenceLive/CoherenceLiveScreen';
@@ -19,36 +23,44 @@ import {SensorScreen} from '../screens/sensor/SensorScreen';
 import {SessionPlayerScreen} from '../screens/session/SessionPlayerScreen';
 import {SessionSummaryScreen} from '../screens/session/SessionSummaryScreen';
 import {WellnessNoticeScreen} from '../screens/settings/WellnessNoticeScreen';
-import type {ReadingDraft} from '../storage/draftRepository';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootNavigator({
-  initialDraft,
-}: {
-  initialDraft: ReadingDraft | null;
-}) {
+const DRAFT_NAVIGATION_STATE = {routes: [{name: 'Tabs'}, {name: 'Result'}]};
+
+// These routes report a failed annotation write in their own footer.
+const ANNOTATION_ROUTE_NAMES = ['SessionSummary', 'RecordDetail'];
+
+function renderStackLayout({
+  state,
+  children,
+}: PropsWithChildren<{state: NavigationState}>) {
+  const {name} = state.routes[state.index];
+  return (
+    <>
+      {children}
+      {!ANNOTATION_ROUTE_NAMES.includes(name) && <AnnotationErrorDialog />}
+    </>
+  );
+}
+
+export function RootNavigator() {
+  const hasDraft = useDraftEditor().getState().value !== null;
   const {isDark} = useTheme();
   const {noticeAcked} = useSettings().settings;
   if (!noticeAcked) {
     return <NoticeScreen />;
   }
 
-  const initialState = initialDraft
-    ? {
-        routes: [
-          {name: 'Tabs'},
-          {name: 'Result', params: {draft: initialDraft}},
-        ],
-      }
-    : undefined;
   return (
     <NavigationContainer
       theme={isDark ? DarkTheme : DefaultTheme}
-      initialState={initialState}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      initialState={hasDraft ? DRAFT_NAVIGATION_STATE : undefined}>
+      <Stack.Navigator
+        layout={renderStackLayout}
+        screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SessionPlayer" component={SessionPlayerScreen} />
         <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />

@@ -7,7 +7,6 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {SessionPlan} from '../domain/breathing/SessionPlan';
 import type {RecordReference} from '../domain/records/Annotation';
 import type {StrapRouteName} from '../hooks/useStrapNavigation';
-import type {ReadingDraft} from '../storage/draftRepository';
 
 export type TabParamList = {
   Home: undefined;
@@ -24,7 +23,8 @@ export type RootStackParamList = {
   /** `nextRouteName` replaces Sensor once a strap is connected. */
   Sensor: {nextRouteName: StrapRouteName} | undefined;
   Measure: undefined;
-  Result: {draft: ReadingDraft};
+  /** `isOfferPending`: the draft is shortened, and the user has not chosen to keep it. */
+  Result: {isOfferPending: boolean} | undefined;
   CoherenceLive: undefined;
   ResonanceFinder: undefined;
   ResonanceSweep: undefined;

@@ -35,8 +35,12 @@ export class RecordStore {
     createCommands: () => SqlCommand[] | Promise<SqlCommand[]>,
   ): Promise<void> {
     return this.writeQueue.enqueueJob(async () => {
-      await this.database.executeBatch(await createCommands());
-      this.changeEmitter.emit();
+      const commands = await createCommands();
+      // op-sqlite rejects an empty batch.
+      if (commands.length > 0) {
+        await this.database.executeBatch(commands);
+        this.changeEmitter.emit();
+      }
     });
   }
 }

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {
+  type Annotation,
   listTags,
   type RecordReference,
   type Tag,
@@ -59,12 +60,22 @@ export function createReplaceTagsCommands(
   ];
 }
 
-export function createSetNoteCommand(
-  {recordType, recordId}: RecordReference,
-  note: string,
-): SqlCommand {
+/** Returns no commands for a deleted record, whose tags would be orphan rows. */
+export async function createSaveAnnotationCommands(
+  store: RecordStore,
+  record: RecordReference,
+  {tags, note}: Annotation,
+): Promise<SqlCommand[]> {
+  const table = RECORD_TABLES[record.recordType];
+  const row = await store.selectFirstRow(
+    `SELECT id FROM ${table} WHERE id = ?`,
+    [record.recordId],
+  );
+  if (!row) {
+    return [];
+  }
   return [
-    `UPDATE ${RECORD_TABLES[recordType]} SET note = ? WHERE id = ?`,
-    [note, recordId],
+    [`UPDATE ${table} SET note = ? WHERE id = ?`, [note, record.recordId]],
+    ...createReplaceTagsCommands(record, tags),
   ];
 }

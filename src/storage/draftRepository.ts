@@ -1,30 +1,41 @@
+import * as v from 'valibot';
 import type {Tags} from '../domain/records/Annotation';
 import type {Reading} from '../domain/records/Reading';
+import {
+  READING_SERIES_SCHEMA,
+  READING_SUMMARY_SCHEMA,
+  TAGS_SCHEMA,
+} from '../domain/records/recordSchemas';
+import {parseStoredJson} from '../utils/parseStoredJson';
 import type {RecordStore} from './RecordStore';
 import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
+
+const DRAFT_SCHEMA = v.object({
+  reading: v.object({
+    ...READING_SUMMARY_SCHEMA.entries,
+    ...READING_SERIES_SCHEMA.entries,
+  }),
+  tags: TAGS_SCHEMA,
+});
 
 /** A finished reading that the user has neither saved nor discarded. */
 export type ReadingDraft = {reading: Reading; tags: Tags};
 
+/** Returns null when there is no draft, or its JSON is invalid. */
 export async function findDraft(
   store: RecordStore,
 ): Promise<ReadingDraft | null> {
   const row = await store.selectFirstRow<{draftJson: string}>(
     'SELECT draftJson FROM readingDraft',
   );
-  return row && JSON.parse(row.draftJson);
+  return parseStoredJson(DRAFT_SCHEMA, row?.draftJson);
 }
 
-export function saveDraft(
-  store: RecordStore,
-  draft: ReadingDraft,
-): Promise<void> {
-  return store.writeBatch(() => [
-    createUpsertCommand('readingDraft', {
-      id: 1,
-      draftJson: JSON.stringify(draft),
-    }),
-  ]);
+export function createSaveDraftCommand(draft: ReadingDraft): SqlCommand {
+  return createUpsertCommand('readingDraft', {
+    id: 1,
+    draftJson: JSON.stringify(draft),
+  });
 }
 
 export function createDeleteDraftCommand(): SqlCommand {

@@ -4,13 +4,22 @@ import type {
   ReadingSeries,
   ReadingSummary,
 } from '../domain/records/Reading';
+import {READING_SERIES_SCHEMA} from '../domain/records/recordSchemas';
 import type {DateRange} from '../domain/time/localDate';
+import {parseStoredJson} from '../utils/parseStoredJson';
 import type {RecordStore} from './RecordStore';
 import {
   createUpsertCommand,
   type SqlCommand,
   type SqlValue,
 } from './SqlDatabase';
+
+const EMPTY_SERIES: ReadingSeries = {
+  rrRaw: [],
+  rrClean: [],
+  gapIndexes: [],
+  artefactIndexes: [],
+};
 
 type ReadingRow = Omit<ReadingSummary, 'shortened'> & {shortened: number};
 
@@ -27,6 +36,7 @@ export async function selectReadings(
   return rows.map(row => ({...row, shortened: row.shortened === 1}));
 }
 
+/** A missing or invalid series becomes `EMPTY_SERIES`, so that the summary stays readable. */
 export async function findReading(
   store: RecordStore,
   id: string,
@@ -36,11 +46,8 @@ export async function findReading(
     'SELECT seriesJson FROM readingSeries WHERE readingId = ?',
     [id],
   );
-  if (!summary || !seriesRow) {
-    return null;
-  }
-  const series: ReadingSeries = JSON.parse(seriesRow.seriesJson);
-  return {...summary, ...series};
+  const series = parseStoredJson(READING_SERIES_SCHEMA, seriesRow?.seriesJson);
+  return summary ? {...summary, ...(series ?? EMPTY_SERIES)} : null;
 }
 
 export async function findLatestReading(

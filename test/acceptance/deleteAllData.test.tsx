@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {saveDraft} from '../../src/storage/draftRepository';
-import {buildReading, seedResonanceResult} from '../support/records';
+import {dumpTables, seedDraft, seedResonanceResult} from '../support/records';
 import {createTestInstall, launchApp} from '../support/renderApp';
 import {
   connectStrap,
@@ -12,13 +11,7 @@ import {
 let app;
 
 async function countRowsPerTable() {
-  const tables = await app.store.selectRows(
-    "SELECT name FROM sqlite_master WHERE type = 'table'",
-  );
-  const rowSets = await Promise.all(
-    tables.map(({name}) => app.store.selectRows(`SELECT * FROM ${name}`)),
-  );
-  return rowSets.map(rows => rows.length);
+  return Object.values(await dumpTables(app.store)).map(rows => rows.length);
 }
 
 beforeEach(async () => {
@@ -32,7 +25,7 @@ beforeEach(async () => {
   await launchApp(app.services);
   await connectStrap();
   await openTab('Settings');
-  await saveDraft(app.store, {reading: buildReading(), tags: {}});
+  await seedDraft(app.store);
   await app.services.fileExporter.writeTextFile('export.csv', 'data');
   expect(await countRowsPerTable()).not.toContain(0);
 

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
 import {findDraft} from '../../src/storage/draftRepository';
+import {failNextWrite} from '../fakes/createInMemoryDatabase';
 import {advanceSeconds, setAppState} from '../support/clock';
 import {createRepeatingScenario} from '../support/createRepeatingScenario';
 import {listStoredReadings} from '../support/records';
@@ -168,6 +169,15 @@ describe('the offer to keep a shortened reading', () => {
     await relaunchApp(app.services);
 
     expect(screen.getByText(/^1:29 · Shortened/)).toBeOnTheScreen();
+  });
+
+  it('offers Retry after a failed Discard', async () => {
+    failNextWrite(app.database);
+    await pressButton('Discard');
+    await pressButton('Discard reading');
+    await pressButton('Retry discarding');
+
+    expect(await findDraft(app.store)).toBeNull();
   });
 
   it('leaves no draft after Discard', async () => {

@@ -6,6 +6,8 @@ import {
 import {createReading} from '../../src/domain/records/createReading';
 import {createSession} from '../../src/domain/records/createSession';
 import {RESONANCE_PACES_BPM} from '../../src/domain/training/resonance';
+import {createReplaceTagsCommands} from '../../src/storage/annotationRepository';
+import {createSaveDraftCommand} from '../../src/storage/draftRepository';
 import {findReading, selectReadings} from '../../src/storage/readingRepository';
 import {selectSessions} from '../../src/storage/sessionRepository';
 import {saveReading} from '../../src/tasks/records/saveReading';
@@ -67,9 +69,36 @@ export async function seedReadings(store, readingOptions) {
 }
 
 export async function seedSessions(store, sessionOptions) {
-  for (const options of sessionOptions) {
-    await saveSession(store, buildSession(options));
+  for (const {tags = {}, ...options} of sessionOptions) {
+    const session = buildSession(options);
+    await saveSession(store, session);
+    await store.writeBatch(() =>
+      createReplaceTagsCommands(
+        {recordType: 'session', recordId: session.id},
+        tags,
+      ),
+    );
   }
+}
+
+export function seedDraft(store, readingOptions) {
+  return store.writeBatch(() => [
+    createSaveDraftCommand({reading: buildReading(readingOptions), tags: {}}),
+  ]);
+}
+
+/** Returns the rows of every table by table name, ordered by primary key. */
+export async function dumpTables(store) {
+  const tables = await store.selectRows(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  const rowsByTable = {};
+  for (const {name} of tables) {
+    rowsByTable[name] = await store.selectRows(
+      `SELECT * FROM ${name} ORDER BY 1`,
+    );
+  }
+  return rowsByTable;
 }
 
 /** Returns reading options for consecutive days that end yesterday. */
@@ -90,7 +119,7 @@ export function listStoredSessions(store) {
 }
 
 /** Every block is flagged when `bestPaceBpm` is null. */
-export function seedResonanceResult(store, bestPaceBpm) {
+export function seedResonanceResult(store, bestPaceBpm, sessionOptions) {
   const blocks = RESONANCE_PACES_BPM.map(paceBpm => ({
     paceBpm,
     meanSwingBpm: paceBpm === bestPaceBpm ? 20 : 10,
@@ -98,7 +127,7 @@ export function seedResonanceResult(store, bestPaceBpm) {
   }));
   return saveSession(
     store,
-    buildSession({mode: 'resonance', durationSec: 600}),
+    buildSession({mode: 'resonance', durationSec: 600, ...sessionOptions}),
     {blocks, bestPaceBpm},
   );
 }

@@ -12,6 +12,8 @@ export const pressButton = name => pressControl('button', name);
 export const getTab = name =>
   within(screen.getByTestId('tab-bar')).getByLabelText(name);
 
+export const getFooter = () => within(screen.getByTestId('screen-footer'));
+
 export async function openTab(name) {
   fireEvent.press(getTab(name));
   await advanceSeconds(0);

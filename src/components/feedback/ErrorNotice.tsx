@@ -6,9 +6,9 @@ import {Icon} from '../Icon';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 
-type Props = {message: string; onRetry: () => void};
+type Props = {message: string; retryLabel?: string; onRetry: () => void};
 
-export function ErrorNotice({message, onRetry}: Props) {
+export function ErrorNotice({message, retryLabel, onRetry}: Props) {
   const {t} = useLocale();
   useAnnouncement(message);
   return (
@@ -20,7 +20,7 @@ export function ErrorNotice({message, onRetry}: Props) {
         </AppText>
       </Row>
       <Button
-        label={t('common.retry')}
+        label={retryLabel ?? t('common.retry')}
         icon="refresh"
         variant="secondary"
         onPress={onRetry}

@@ -2,11 +2,12 @@ import {useLocale} from '../../contexts/LocaleContext';
 import type {ExitGuard} from '../../hooks/useExitGuard';
 import {ConfirmDialog, type ConfirmDialogText} from './ConfirmDialog';
 
-type Props = {guard: ExitGuard};
+type Props = {guard: ExitGuard; onExit?: () => void};
 
 /** Asks for confirmation of the exit that `guard` has blocked. */
 export function ExitDialog({
   guard: {blockedAction, cancelExit, exitScreen},
+  onExit,
   ...dialogText
 }: Props & ConfirmDialogText) {
   return (
@@ -14,7 +15,10 @@ export function ExitDialog({
       <ConfirmDialog
         {...dialogText}
         isDestructive
-        onConfirm={() => exitScreen(blockedAction)}
+        onConfirm={() => {
+          exitScreen(blockedAction);
+          onExit?.();
+        }}
         onCancel={cancelExit}
       />
     )
@@ -22,11 +26,11 @@ export function ExitDialog({
 }
 
 /** The `ExitDialog` of a screen that holds data whose write has failed. */
-export function UnsavedDataDialog({guard}: Props) {
+export function UnsavedDataDialog(props: Props) {
   const {t} = useLocale();
   return (
     <ExitDialog
-      guard={guard}
+      {...props}
       title={t('errors.unsavedTitle')}
       message={t('errors.unsavedMessage')}
       confirmLabel={t('errors.leave')}

@@ -47,7 +47,11 @@ export function ScreenLayout({
         ) : (
           children
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View testID="screen-footer" style={styles.footer}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,37 +1,24 @@
-import {useLocale} from '../../contexts/LocaleContext';
-import {useRecordStore} from '../../contexts/RecordStoreContext';
+import {useAnnotationWriter} from '../../contexts/EditorContext';
 import type {
   Annotation,
   RecordReference,
 } from '../../domain/records/Annotation';
-import {useAutosavedState} from '../../hooks/useAutosavedState';
-import {saveAnnotation} from '../../tasks/records/saveAnnotation';
-import {ErrorNotice} from '../feedback/ErrorNotice';
-import {UnsavedDataGuard} from '../feedback/ExitGuard';
+import {useObservableState} from '../../hooks/useObservableState';
 import {AnnotationForm} from './AnnotationForm';
 
-type Props = RecordReference & {initialAnnotation: Annotation};
+type Props = {record: RecordReference; storedAnnotation: Annotation};
 
 /** Edits the tags and note of a stored record, and saves each change. */
-export function AnnotationEditor({initialAnnotation, ...record}: Props) {
-  const {t} = useLocale();
-  const store = useRecordStore();
-  const {value, updateValue, hasSaveFailed, saveCurrentValue} =
-    useAutosavedState(initialAnnotation, annotation =>
-      saveAnnotation(store, record, annotation),
-    );
+export function AnnotationEditor({record, storedAnnotation}: Props) {
+  const writer = useAnnotationWriter();
+  const {value: edits} = useObservableState(writer);
+  const latestEdit = edits.find(
+    edit => edit.record.recordId === record.recordId,
+  );
   return (
-    <>
-      <AnnotationForm annotation={value} onChange={updateValue} />
-      {hasSaveFailed && (
-        <>
-          <ErrorNotice
-            message={t('errors.saveFailed')}
-            onRetry={saveCurrentValue}
-          />
-          <UnsavedDataGuard />
-        </>
-      )}
-    </>
+    <AnnotationForm
+      annotation={latestEdit?.annotation ?? storedAnnotation}
+      onChange={annotation => writer.saveAnnotation(record, annotation)}
+    />
   );
 }

@@ -71,13 +71,19 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
           ))}
         </Row>
       </Card>
-      <BeatChart
-        metric="rr"
-        rrClean={reading.rrClean}
-        rrRaw={reading.rrRaw}
-        artefactIndexes={reading.artefactIndexes}
-        gapIndexes={reading.gapIndexes}
-      />
+      {reading.rrRaw.length > 0 ? (
+        <BeatChart
+          metric="rr"
+          rrClean={reading.rrClean}
+          rrRaw={reading.rrRaw}
+          artefactIndexes={reading.artefactIndexes}
+          gapIndexes={reading.gapIndexes}
+        />
+      ) : (
+        <AppText variant="label" color="textSecondary" isCentered>
+          {t('result.seriesUnreadable')}
+        </AppText>
+      )}
       <View accessible>
         <AppText variant="label" color="textSecondary" isCentered>
           {joinDetails(

@@ -4,21 +4,12 @@ import {getSessionKind, type Session} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
-import {findTags} from '../../storage/annotationRepository';
-import type {RecordStore} from '../../storage/RecordStore';
-import {findSession} from '../../storage/sessionRepository';
+import {loadSessionDetail} from '../../tasks/queries/loadRecordDetail';
 import {ExplanationButton} from '../feedback/ExplanationButton';
 import {QueryView} from '../feedback/QueryView';
 import {StatusCard} from '../feedback/StatusCard';
 import {StatCard, StatRow} from '../StatCard';
 import {AnnotationEditor} from './AnnotationEditor';
-
-async function loadSessionReport(store: RecordStore, sessionId: string) {
-  return {
-    session: await findSession(store, sessionId),
-    tags: await findTags(store, sessionId),
-  };
-}
 
 function SessionMetrics({session}: {session: Session}) {
   const {t, formatBpm, formatDateTime, formatNumber, formatPace} = useLocale();
@@ -56,18 +47,17 @@ function SessionMetrics({session}: {session: Session}) {
 /** The metrics, tags and note of a stored session. */
 export function SessionReport({sessionId}: {sessionId: string}) {
   const query = useRecordQuery(
-    useCallback(store => loadSessionReport(store, sessionId), [sessionId]),
+    useCallback(store => loadSessionDetail(store, sessionId), [sessionId]),
   );
   return (
     <QueryView query={query}>
-      {({session, tags}) =>
-        session && (
+      {detail =>
+        detail && (
           <>
-            <SessionMetrics session={session} />
+            <SessionMetrics session={detail.session} />
             <AnnotationEditor
-              recordType="session"
-              recordId={sessionId}
-              initialAnnotation={{tags, note: session.note}}
+              record={{recordType: 'session', recordId: sessionId}}
+              storedAnnotation={detail.annotation}
             />
           </>
         )

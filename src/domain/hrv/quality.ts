@@ -1,4 +1,5 @@
-export type QualityGrade = 'good' | 'fair' | 'poor';
+export const QUALITY_GRADES = ['good', 'fair', 'poor'] as const;
+export type QualityGrade = (typeof QUALITY_GRADES)[number];
 
 const MIN_GOOD_SCORE = 95;
 const MIN_FAIR_SCORE = 85;

@@ -1,6 +1,7 @@
 import {mean, sampleStandardDeviation} from 'simple-statistics';
 
-export type ReadinessLight = 'green' | 'amber' | 'red';
+export const READINESS_LIGHTS = ['green', 'amber', 'red'] as const;
+export type ReadinessLight = (typeof READINESS_LIGHTS)[number];
 export type Readiness = ReadinessLight | 'none';
 
 export const MIN_BASELINE_READING_COUNT = 5;

@@ -26,17 +26,8 @@ export type Tags = Partial<Record<TagKind, TagValue>>;
 /** The part of a record that the user edits. */
 export type Annotation = {tags: Tags; note: string};
 
+/** In UTF-16 code units, as `TextInput` counts them. */
 export const MAX_NOTE_LENGTH = 280;
-
-/** Counts code points, so that a surrogate pair is one character. */
-export function getNoteLength(note: string): number {
-  return Array.from(note).length;
-}
-
-/** Limits note to `MAX_NOTE_LENGTH` without splitting a surrogate pair. */
-export function truncateNote(note: string): string {
-  return Array.from(note).slice(0, MAX_NOTE_LENGTH).join('');
-}
 
 /** Selects the tag's value, or clears its kind when that value is selected. */
 export function toggleTag(tags: Tags, {kind, value}: Tag): Tags {

@@ -3,21 +3,7 @@ import {QueryView} from '../../components/feedback/QueryView';
 import {AnnotationEditor} from '../../components/records/AnnotationEditor';
 import {ReadingReport} from '../../components/records/ReadingReport';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {findTags} from '../../storage/annotationRepository';
-import {findReading} from '../../storage/readingRepository';
-import type {RecordStore} from '../../storage/RecordStore';
-import {loadReadingAssessment} from '../../tasks/queries/loadReadingAssessment';
-
-async function loadReadingDetail(store: RecordStore, readingId: string) {
-  const reading = await findReading(store, readingId);
-  return (
-    reading && {
-      reading,
-      assessment: await loadReadingAssessment(store, reading),
-      annotation: {tags: await findTags(store, readingId), note: reading.note},
-    }
-  );
-}
+import {loadReadingDetail} from '../../tasks/queries/loadRecordDetail';
 
 export function ReadingDetail({readingId}: {readingId: string}) {
   const query = useRecordQuery(
@@ -33,9 +19,8 @@ export function ReadingDetail({readingId}: {readingId: string}) {
               assessment={detail.assessment}
             />
             <AnnotationEditor
-              recordType="reading"
-              recordId={readingId}
-              initialAnnotation={detail.annotation}
+              record={{recordType: 'reading', recordId: readingId}}
+              storedAnnotation={detail.annotation}
             />
           </>
         )

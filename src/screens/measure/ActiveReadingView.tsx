@@ -1,10 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/controls/Button';
-import {ExitGuard} from '../../components/feedback/ExitGuard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {StrapBadge} from '../../components/strap/StrapBadge';
 import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
 import {useLocale} from '../../contexts/LocaleContext';
+import {useCloseScreen} from '../../hooks/useExitGuard';
 import {useStrapStatus} from '../../hooks/useStrapStatus';
 import type {
   ActiveReadingState,
@@ -16,7 +15,7 @@ type Props = {state: ActiveReadingState; options: ReadingOptions};
 
 export function ActiveReadingView({state, options}: Props) {
   const {t} = useLocale();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const strapStatus = useStrapStatus();
   return (
     <ScreenLayout
@@ -27,21 +26,13 @@ export function ActiveReadingView({state, options}: Props) {
         <Button
           label={t('common.cancel')}
           variant="secondary"
-          onPress={navigation.goBack}
+          onPress={closeScreen}
         />
       }>
       {state.stage === 'waiting' ? (
         <StrapStatusCard status={strapStatus} />
       ) : (
         <MeasureProgress state={state} options={options} />
-      )}
-      {state.rrRaw.length > 0 && (
-        <ExitGuard
-          title={t('measure.cancelTitle')}
-          message={t('measure.cancelMessage')}
-          confirmLabel={t('measure.cancelConfirm')}
-          cancelLabel={t('measure.keepMeasuring')}
-        />
       )}
     </ScreenLayout>
   );

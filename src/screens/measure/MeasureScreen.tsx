@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useSettings} from '../../contexts/SettingsContext';
 import {useStrapLease} from '../../hooks/useStrapLease';
-import type {StackScreenProps} from '../../navigation/routes';
 import {MeasureSetup} from './MeasureSetup';
 import {ReadingAttempt} from './ReadingAttempt';
 
-export function MeasureScreen({navigation}: StackScreenProps<'Measure'>) {
+export function MeasureScreen() {
   const {defaultLenSec, position, pairedSensorId} = useSettings().settings;
   const [lengthSec, setLengthSec] = useState(defaultLenSec);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -25,9 +24,6 @@ export function MeasureScreen({navigation}: StackScreenProps<'Measure'>) {
     <ReadingAttempt
       key={attemptCount}
       options={{lengthSec, position, sensorId: pairedSensorId}}
-      onFinish={reading =>
-        navigation.replace('Result', {draft: {reading, tags: {}}})
-      }
       onRetry={startAttempt}
     />
   );

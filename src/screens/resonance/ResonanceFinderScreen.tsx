@@ -8,23 +8,9 @@ import {useRecordStore} from '../../contexts/RecordStoreContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useStrapNavigation} from '../../hooks/useStrapNavigation';
-import type {RecordStore} from '../../storage/RecordStore';
-import {findLatestResonanceResult} from '../../storage/resonanceRepository';
-import {loadTrainingState} from '../../storage/trainingRepository';
+import {loadLatestSweep} from '../../tasks/queries/loadLatestSweep';
 import {saveResonancePace} from '../../tasks/records/saveResonancePace';
 import {ResonanceResultCard} from './ResonanceResultCard';
-
-async function loadLatestSweep(store: RecordStore) {
-  const result = await findLatestResonanceResult(store);
-  const {resonancePaceBpm} = await loadTrainingState(store);
-  return (
-    result && {
-      result,
-      isPaceInUse:
-        resonancePaceBpm !== null && resonancePaceBpm === result.bestPaceBpm,
-    }
-  );
-}
 
 export function ResonanceFinderScreen() {
   const {t} = useLocale();

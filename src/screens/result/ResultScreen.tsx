@@ -1,34 +1,51 @@
-import {StackActions} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {type NavigationAction, StackActions} from '@react-navigation/native';
 import {Button} from '../../components/controls/Button';
-import {Dialog} from '../../components/feedback/Dialog';
 import {ErrorNotice} from '../../components/feedback/ErrorNotice';
-import {QueryView} from '../../components/feedback/QueryView';
 import {Row} from '../../components/layout/Row';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
-import {AnnotationForm} from '../../components/records/AnnotationForm';
-import {ReadingReport} from '../../components/records/ReadingReport';
+import {useDraftEditor} from '../../contexts/EditorContext';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCloseScreen, useExitGuard} from '../../hooks/useExitGuard';
+import {useObservableState} from '../../hooks/useObservableState';
 import type {StackScreenProps} from '../../navigation/routes';
-import {loadReadingAssessment} from '../../tasks/queries/loadReadingAssessment';
-import {useReadingDraft} from './useReadingDraft';
+import type {DraftDecision} from '../../tasks/records/DraftEditor';
+import {DraftExitDialog} from './DraftExitDialog';
+import {DraftReport} from './DraftReport';
+import {ShortenedReadingOffer} from './ShortenedReadingOffer';
 
+const OPEN_HOME_ACTION = StackActions.popTo('Tabs', {screen: 'Home'});
+
+/** Shows the open draft. Every exit passes through Save, Discard or Leave. */
 export function ResultScreen({navigation, route}: StackScreenProps<'Result'>) {
   const {t} = useLocale();
-  const {reading} = route.params.draft;
-  const {
-    annotation,
-    updateAnnotation,
-    blockedExit,
-    cancelExit,
-    resolveDraft,
-    isResolving,
-    retryWrite,
-  } = useReadingDraft(route.params.draft);
-  const assessmentQuery = useRecordQuery(
-    useCallback(store => loadReadingAssessment(store, reading), [reading]),
+  const draftEditor = useDraftEditor();
+  const {value: draft, status: autosaveStatus} =
+    useObservableState(draftEditor);
+  const closeScreen = useCloseScreen();
+
+  const closeAction = useAsyncAction(
+    async (decision: DraftDecision, navigationAction: NavigationAction) => {
+      guard.cancelExit();
+      await draftEditor.closeDraft(decision);
+      guard.exitScreen(navigationAction);
+    },
   );
+  const isClosing = closeAction.status === 'pending';
+  const guard = useExitGuard(isClosing ? 'ignore' : 'confirm');
+  const {blockedAction} = guard;
+
+  if (!draft) {
+    throw new Error('ResultScreen requires an open draft, got null');
+  }
+  const isOfferPending = route.params?.isOfferPending;
+  const failedWrite =
+    closeAction.status === 'failed'
+      ? {name: closeAction.args[0], retryWrite: closeAction.retryAction}
+      : autosaveStatus === 'failed' && {
+          name: 'autosave' as const,
+          retryWrite: draftEditor.retryWrite,
+        };
 
   return (
     <ScreenLayout
@@ -36,10 +53,11 @@ export function ResultScreen({navigation, route}: StackScreenProps<'Result'>) {
       backButton="close"
       footer={
         <>
-          {retryWrite && (
+          {failedWrite && (
             <ErrorNotice
-              message={t('errors.saveFailed')}
-              onRetry={retryWrite}
+              message={t(`result.failures.${failedWrite.name}.message`)}
+              retryLabel={t(`result.failures.${failedWrite.name}.retry`)}
+              onRetry={failedWrite.retryWrite}
             />
           )}
           <Row isJustified>
@@ -47,54 +65,36 @@ export function ResultScreen({navigation, route}: StackScreenProps<'Result'>) {
               label={t('result.discard')}
               variant="secondary"
               isFlexible
-              onPress={navigation.goBack}
+              onPress={closeScreen}
             />
-            <Button
-              label={t('result.save')}
-              isFlexible
-              isBusy={isResolving}
-              onPress={() =>
-                resolveDraft(
-                  'save',
-                  StackActions.popTo('Tabs', {screen: 'Home'}),
-                )
-              }
-            />
+            {isOfferPending ? (
+              <Button
+                label={t('measure.keepShortened')}
+                isFlexible
+                onPress={() => navigation.setParams({isOfferPending: false})}
+              />
+            ) : (
+              <Button
+                label={t('result.save')}
+                isFlexible
+                isBusy={isClosing}
+                onPress={() => closeAction.runAction('save', OPEN_HOME_ACTION)}
+              />
+            )}
           </Row>
         </>
       }>
-      <QueryView query={assessmentQuery}>
-        {assessment => (
-          <ReadingReport
-            reading={reading}
-            assessment={assessment}
-            onMeasureAgain={() => navigation.replace('Measure')}
-          />
-        )}
-      </QueryView>
-      {assessmentQuery.status !== 'loading' && (
-        <AnnotationForm annotation={annotation} onChange={updateAnnotation} />
+      {isOfferPending ? (
+        <ShortenedReadingOffer durationSec={draft.reading.durationSec} />
+      ) : (
+        <DraftReport draft={draft} />
       )}
-      {blockedExit && (
-        <Dialog
-          title={t('result.exitTitle')}
-          message={t('result.exitMessage')}
-          onDismiss={cancelExit}>
-          <Button
-            label={t('result.saveReading')}
-            onPress={() => resolveDraft('save', blockedExit)}
-          />
-          <Button
-            label={t('result.discardReading')}
-            variant="destructive"
-            onPress={() => resolveDraft('discard', blockedExit)}
-          />
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={cancelExit}
-          />
-        </Dialog>
+      {blockedAction && (
+        <DraftExitDialog
+          onDecide={decision => closeAction.runAction(decision, blockedAction)}
+          onLeave={failedWrite ? () => guard.exitScreen(blockedAction) : null}
+          onCancel={guard.cancelExit}
+        />
       )}
     </ScreenLayout>
   );

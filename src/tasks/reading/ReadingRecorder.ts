@@ -25,14 +25,15 @@ export type ActiveReadingState = Pick<Reading, 'rrRaw' | 'gapIndexes'> & {
   recordingRemainingSec: number;
 };
 
-type ReadingFailureReason =
+export type ReadingFailureReason =
   'noSignal' | 'signalLost' | 'unusableSignal' | 'backgrounded';
 
-/** Every status except 'active' is terminal. 'interrupted' holds a shortened reading. */
-export type ReadingRecorderState =
-  | ActiveReadingState
+/** A terminal state. 'interrupted' holds a shortened reading. */
+export type ReadingOutcome =
   | {status: 'completed' | 'interrupted'; reading: Reading}
   | {status: 'failed'; reason: ReadingFailureReason};
+
+export type ReadingRecorderState = ActiveReadingState | ReadingOutcome;
 
 function getNowMs(): number {
   return Math.round(performance.now());

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {InjectedError} from '../support/InjectedError';
 import {
   createTestInstall,
   launchApp,
   relaunchApp,
   renderApp,
-} from './support/renderApp';
-import {getTab, openTab, pressButton} from './support/userActions';
-import {InjectedError} from './support/InjectedError';
+} from '../support/renderApp';
+import {getTab, openTab, pressButton} from '../support/userActions';
 
 it('shows the notice only until it is acknowledged', async () => {
   const {services} = await renderApp({settings: {noticeAcked: false}});

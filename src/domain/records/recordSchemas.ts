@@ -1,0 +1,68 @@
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
+import * as v from 'valibot';
+import {QUALITY_GRADES} from '../hrv/quality';
+import {READINESS_LIGHTS} from '../readiness/calculateReadiness';
+import {TAG_VALUES, type Tags} from './Annotation';
+import {POSITIONS, type ReadingSeries, type ReadingSummary} from './Reading';
+
+const COUNT_SCHEMA = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const MAGNITUDE_SCHEMA = v.pipe(v.number(), v.finite(), v.minValue(0));
+const ID_SCHEMA = v.pipe(v.string(), v.nonEmpty());
+
+// The patterns alone accept a date such as 2027-02-31.
+const isExistingDate = (text: string) => isValid(parseISO(text));
+
+const LOCAL_DATE_SCHEMA = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(isExistingDate),
+);
+const TIMESTAMP_SCHEMA = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(isExistingDate),
+);
+
+const RECORD_ENTRIES = {
+  id: ID_SCHEMA,
+  startedAt: TIMESTAMP_SCHEMA,
+  startedAtEpochMs: COUNT_SCHEMA,
+  localDate: LOCAL_DATE_SCHEMA,
+  localHour: v.pipe(COUNT_SCHEMA, v.maxValue(23)),
+  durationSec: COUNT_SCHEMA,
+  note: v.string(),
+};
+
+export const READING_SUMMARY_SCHEMA = v.object({
+  ...RECORD_ENTRIES,
+  position: v.picklist(POSITIONS),
+  artefactCount: COUNT_SCHEMA,
+  qualityScore: v.pipe(COUNT_SCHEMA, v.maxValue(100)),
+  qualityGrade: v.picklist(QUALITY_GRADES),
+  rmssdMs: MAGNITUDE_SCHEMA,
+  lnRmssd: MAGNITUDE_SCHEMA,
+  sdnnMs: MAGNITUDE_SCHEMA,
+  hrMax: COUNT_SCHEMA,
+  hrMean: MAGNITUDE_SCHEMA,
+  hrMin: COUNT_SCHEMA,
+  readiness: v.picklist([...READINESS_LIGHTS, 'none']),
+  shortened: v.boolean(),
+  sensorId: v.string(),
+}) satisfies v.GenericSchema<ReadingSummary>;
+
+export const READING_SERIES_SCHEMA = v.object({
+  rrRaw: v.array(v.number()),
+  rrClean: v.array(v.number()),
+  gapIndexes: v.array(COUNT_SCHEMA),
+  artefactIndexes: v.array(COUNT_SCHEMA),
+}) satisfies v.GenericSchema<ReadingSeries>;
+
+export const TAGS_SCHEMA = v.partial(
+  v.strictObject({
+    sleep: v.picklist(TAG_VALUES.sleep),
+    alcohol: v.picklist(TAG_VALUES.alcohol),
+    training: v.picklist(TAG_VALUES.training),
+    stress: v.picklist(TAG_VALUES.stress),
+  }),
+) satisfies v.GenericSchema<Tags>;
