@@ -5,6 +5,7 @@ import {ErrorScreen} from './components/feedback/ErrorScreen';
 import {SettingsErrorDialog} from './components/feedback/SaveErrorDialog';
 import {EditorProvider} from './contexts/EditorContext';
 import {LocaleProvider} from './contexts/LocaleContext';
+import {PressFilterProvider} from './contexts/PressFilterContext';
 import {RecordStoreProvider} from './contexts/RecordStoreContext';
 import {ReminderProvider} from './contexts/ReminderContext';
 import {ServicesProvider} from './contexts/ServicesContext';
@@ -45,9 +46,11 @@ export function App({services}: {services: Services}) {
           <SettingsProvider>
             <LocaleProvider>
               <ThemeProvider>
-                <ErrorBoundary>
-                  <AppContent />
-                </ErrorBoundary>
+                <PressFilterProvider>
+                  <ErrorBoundary>
+                    <AppContent />
+                  </ErrorBoundary>
+                </PressFilterProvider>
               </ThemeProvider>
             </LocaleProvider>
           </SettingsProvider>

@@ -1,8 +1,11 @@
 import {test as baseTest, expect} from '@playwright/test';
 
 function createPreviewDriver(page) {
-  const pressControl = (role, name) =>
-    page.getByRole(role, {name, exact: true}).click();
+  async function pressControl(role, name) {
+    // `PressFilter` ignores a second press at the same position within 400 ms.
+    await page.clock.fastForward(400);
+    await page.getByRole(role, {name, exact: true}).click();
+  }
   return {
     pressControl,
     pressButton: name => pressControl('button', name),

@@ -33,6 +33,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       label={label}
       onPress={onPress}
+      pressGroup={role === 'button' ? undefined : 'chips'}
       style={[styles.chip, {backgroundColor, borderColor: colors.track}]}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant={isSelected ? 'bodyBold' : 'body'} color={color}>
