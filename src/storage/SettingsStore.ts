@@ -1,4 +1,7 @@
-import type {Settings} from '../domain/settings/Settings';
+import {
+  parseSettingsOverrides,
+  type Settings,
+} from '../domain/settings/Settings';
 import type {KeyValueStore} from '../services/KeyValueStore';
 import {logError} from '../utils/logError';
 import {ObservableState} from '../utils/ObservableState';
@@ -22,7 +25,7 @@ export class SettingsStore extends ObservableState<SettingsState> {
 
   async loadSettings(): Promise<void> {
     const storedJson = await this.keyValueStore.getItem(SETTINGS_KEY);
-    this.applyOverrides(JSON.parse(storedJson ?? '{}'));
+    this.applyOverrides(parseSettingsOverrides(storedJson));
   }
 
   /** Applies `changes` at once. A failed write sets `hasWriteFailed`. */

@@ -1,4 +1,6 @@
+import {RESONANCE_BLOCKS_SCHEMA} from '../domain/records/recordSchemas';
 import type {ResonanceResult} from '../domain/training/resonance';
+import {parseStoredJson} from '../utils/parseStoredJson';
 import type {RecordStore} from './RecordStore';
 import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
 
@@ -15,7 +17,8 @@ export async function findLatestResonanceResult(
     return null;
   }
   const {blocksJson, ...result} = row;
-  return {...result, blocks: JSON.parse(blocksJson)};
+  const blocks = parseStoredJson(RESONANCE_BLOCKS_SCHEMA, blocksJson);
+  return blocks && {...result, blocks};
 }
 
 export function createSaveResonanceResultCommand({

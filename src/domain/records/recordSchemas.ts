@@ -3,6 +3,7 @@ import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
 import {QUALITY_GRADES} from '../hrv/quality';
 import {READINESS_LIGHTS} from '../readiness/calculateReadiness';
+import {RESONANCE_PACES_BPM, type ResonanceBlock} from '../training/resonance';
 import {TAG_VALUES, type Tags} from './Annotation';
 import {POSITIONS, type ReadingSeries, type ReadingSummary} from './Reading';
 
@@ -66,3 +67,11 @@ export const TAGS_SCHEMA = v.partial(
     stress: v.picklist(TAG_VALUES.stress),
   }),
 ) satisfies v.GenericSchema<Tags>;
+
+export const RESONANCE_BLOCKS_SCHEMA = v.array(
+  v.object({
+    paceBpm: v.picklist(RESONANCE_PACES_BPM),
+    meanSwingBpm: v.nullable(MAGNITUDE_SCHEMA),
+    isFlagged: v.boolean(),
+  }),
+) satisfies v.GenericSchema<ResonanceBlock[]>;

@@ -1,27 +1,41 @@
-import type {BuiltInProtocolId} from '../breathing/protocols';
-import type {Position, ReadingLengthSec} from '../records/Reading';
-import type {Language} from './language';
+import * as v from 'valibot';
+import {parseStoredJson} from '../../utils/parseStoredJson';
+import {BUILT_IN_PROTOCOL_IDS} from '../breathing/protocols';
+import {
+  MAX_SESSION_DURATION_MINUTES,
+  MIN_SESSION_DURATION_MINUTES,
+} from '../breathing/SessionPlan';
+import {POSITIONS, READING_LENGTHS_SEC} from '../records/Reading';
+import {type Language, LANGUAGES} from './language';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
-export type Settings = {
-  language: Language;
-  theme: ThemePreference;
-  /** In [0, 1]. */
-  toneVolume: number;
+const SETTINGS_SCHEMA = v.object({
+  language: v.picklist(LANGUAGES),
+  theme: v.picklist(THEME_PREFERENCES),
+  toneVolume: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
   /** HH:mm, or null when the reminder is off. */
-  reminderTime: string | null;
-  defaultLenSec: ReadingLengthSec;
-  pairedSensorId: string | null;
-  pairedStrapName: string | null;
-  noticeAcked: boolean;
-  protocolId: BuiltInProtocolId;
-  sessionDurationMin: number;
-  areTonesEnabled: boolean;
-  isVibrationEnabled: boolean;
-  position: Position;
-};
+  reminderTime: v.nullable(v.pipe(v.string(), v.isoTime())),
+  defaultLenSec: v.picklist(READING_LENGTHS_SEC),
+  pairedSensorId: v.nullable(v.pipe(v.string(), v.nonEmpty())),
+  pairedStrapName: v.nullable(v.string()),
+  noticeAcked: v.boolean(),
+  protocolId: v.picklist(BUILT_IN_PROTOCOL_IDS),
+  sessionDurationMin: v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(MIN_SESSION_DURATION_MINUTES),
+    v.maxValue(MAX_SESSION_DURATION_MINUTES),
+  ),
+  areTonesEnabled: v.boolean(),
+  isVibrationEnabled: v.boolean(),
+  position: v.picklist(POSITIONS),
+});
+
+const OVERRIDES_SCHEMA = v.partial(SETTINGS_SCHEMA);
+
+export type Settings = v.InferOutput<typeof SETTINGS_SCHEMA>;
 
 export function createDefaultSettings(language: Language): Settings {
   return {
@@ -39,4 +53,18 @@ export function createDefaultSettings(language: Language): Settings {
     isVibrationEnabled: false,
     position: 'lying',
   };
+}
+
+/** Validates each key of `json` separately, and omits the invalid and unknown ones. */
+export function parseSettingsOverrides(json: string | null): Partial<Settings> {
+  const storedValues =
+    parseStoredJson(v.record(v.string(), v.unknown()), json) ?? {};
+  const overrides: Partial<Settings> = {};
+  for (const [key, value] of Object.entries(storedValues)) {
+    const result = v.safeParse(OVERRIDES_SCHEMA, {[key]: value});
+    if (result.success) {
+      Object.assign(overrides, result.output);
+    }
+  }
+  return overrides;
 }
