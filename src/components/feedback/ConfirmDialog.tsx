@@ -15,6 +15,7 @@ type Props = ConfirmDialogText & {
   onCancel: () => void;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
+  /** The confirmed action is running and can no longer be cancelled. */
   isBusy?: boolean;
   /** Appears between the message and the buttons. */
   children?: ReactNode;
@@ -34,7 +35,10 @@ export function ConfirmDialog({
 }: Props) {
   const {t} = useLocale();
   return (
-    <Dialog title={title} message={message} onDismiss={onCancel}>
+    <Dialog
+      title={title}
+      message={message}
+      onDismiss={() => !isBusy && onCancel()}>
       {children}
       <Button
         label={confirmLabel}
@@ -46,6 +50,7 @@ export function ConfirmDialog({
       <Button
         label={cancelLabel ?? t('common.cancel')}
         variant="secondary"
+        isDisabled={isBusy}
         onPress={onCancel}
       />
     </Dialog>

@@ -3,13 +3,17 @@ import {useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {TextField} from '../../components/controls/TextField';
 import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
+import {useAnnotationWriter} from '../../contexts/EditorContext';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useRecordStore} from '../../contexts/RecordStoreContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {useSettingsStore} from '../../contexts/SettingsContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {deleteAllData} from '../../tasks/records/deleteAllData';
+import {
+  deleteAllData,
+  type DeletionStep,
+} from '../../tasks/records/deleteAllData';
 
 export function DeleteAllDataDialog({onCancel}: {onCancel: () => void}) {
   const {t} = useLocale();
@@ -18,31 +22,57 @@ export function DeleteAllDataDialog({onCancel}: {onCancel: () => void}) {
   const recordStore = useRecordStore();
   const settingsStore = useSettingsStore();
   const strapConnection = useStrapConnection();
+  const annotationWriter = useAnnotationWriter();
   const [typedText, setTypedText] = useState('');
+  const [failedSteps, setFailedSteps] = useState<DeletionStep[]>([]);
 
   const deleteAction = useAsyncAction(async () => {
-    await deleteAllData({
+    const steps = await deleteAllData({
       services,
       recordStore,
       settingsStore,
       strapConnection,
+      annotationWriter,
     });
-    navigation.reset({routes: [{name: 'Tabs'}]});
+    if (steps.length > 0) {
+      setFailedSteps(steps);
+    } else {
+      navigation.reset({routes: [{name: 'Tabs'}]});
+    }
   });
-  const hasFailed = deleteAction.status === 'failed';
-  const word = t('deleteAll.word');
-  const prompt = t('deleteAll.prompt', {word});
+  const dialogProps = {
+    title: t('deleteAll.title'),
+    isDestructive: true,
+    isBusy: deleteAction.status === 'pending',
+    onConfirm: deleteAction.runAction,
+    onCancel,
+  };
+
+  if (failedSteps.length > 0) {
+    const items = failedSteps
+      .map(step => t(`deleteAll.steps.${step}`))
+      .join('; ');
+    return (
+      <ConfirmDialog
+        {...dialogProps}
+        message={t('deleteAll.failed', {items})}
+        confirmLabel={t('common.retry')}
+        cancelLabel={t('common.close')}
+      />
+    );
+  }
+
+  const confirmationText = t('deleteAll.word');
+  const prompt = t('deleteAll.prompt', {word: confirmationText});
 
   return (
     <ConfirmDialog
-      title={t('deleteAll.title')}
+      {...dialogProps}
       message={t('deleteAll.message')}
-      confirmLabel={t(hasFailed ? 'common.retry' : 'deleteAll.confirm')}
-      isDestructive
-      isConfirmDisabled={typedText.trim().normalize().toUpperCase() !== word}
-      isBusy={deleteAction.status === 'pending'}
-      onConfirm={deleteAction.runAction}
-      onCancel={onCancel}>
+      confirmLabel={t('deleteAll.confirm')}
+      isConfirmDisabled={
+        typedText.trim().normalize().toUpperCase() !== confirmationText
+      }>
       <AppText variant="labelBold">{prompt}</AppText>
       <TextField
         label={prompt}
@@ -51,11 +81,6 @@ export function DeleteAllDataDialog({onCancel}: {onCancel: () => void}) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {hasFailed && (
-        <AppText role="alert" variant="label" color="error">
-          {t('errors.deleteFailed')}
-        </AppText>
-      )}
     </ConfirmDialog>
   );
 }
