@@ -5,7 +5,7 @@ import type {
   ReadingSummary,
 } from '../domain/records/Reading';
 import {READING_SERIES_SCHEMA} from '../domain/records/recordSchemas';
-import type {DateRange} from '../domain/time/localDate';
+import type {DateRange, LocalDate} from '../domain/time/localDate';
 import {parseStoredJson} from '../utils/parseStoredJson';
 import type {RecordStore} from './RecordStore';
 import {
@@ -50,12 +50,15 @@ export async function findReading(
   return summary ? {...summary, ...(series ?? EMPTY_SERIES)} : null;
 }
 
+/** Ignores readings dated after `maxDate`. */
 export async function findLatestReading(
   store: RecordStore,
+  maxDate: LocalDate,
 ): Promise<ReadingSummary | null> {
   const readings = await selectReadings(
     store,
-    'ORDER BY startedAtEpochMs DESC LIMIT 1',
+    'INDEXED BY readingsByTime WHERE localDate <= ? ORDER BY startedAtEpochMs DESC LIMIT 1',
+    [maxDate],
   );
   return readings[0] ?? null;
 }

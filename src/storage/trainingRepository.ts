@@ -1,13 +1,11 @@
-import type {TrainingState} from '../domain/training/trainingProgram';
+import type {LocalDate} from '../domain/time/localDate';
+import {
+  type DailyTrainingTotal,
+  INITIAL_TRAINING_STATE,
+  type TrainingState,
+} from '../domain/training/trainingProgram';
 import type {RecordStore} from './RecordStore';
 import {createUpsertCommand, type SqlCommand} from './SqlDatabase';
-
-const INITIAL_TRAINING_STATE: TrainingState = {
-  startDate: null,
-  streakDays: 0,
-  lastDoneDate: null,
-  resonancePaceBpm: null,
-};
 
 export async function loadTrainingState(
   store: RecordStore,
@@ -22,4 +20,26 @@ export function createSaveTrainingStateCommand(
   state: TrainingState,
 ): SqlCommand {
   return createUpsertCommand('trainingState', {id: 1, ...state});
+}
+
+export async function hasTrainingSession(store: RecordStore): Promise<boolean> {
+  const row = await store.selectFirstRow(
+    "SELECT id FROM sessions WHERE mode = 'training' LIMIT 1",
+  );
+  return row !== null;
+}
+
+/** Returns the training time of each date up to `maxDate`, oldest first. */
+export function listDailyTrainingTotals(
+  store: RecordStore,
+  maxDate: LocalDate,
+): Promise<DailyTrainingTotal[]> {
+  return store.selectRows(
+    `SELECT localDate, SUM(durationSec) AS completedSec
+     FROM sessions
+     WHERE mode = 'training' AND localDate <= ?
+     GROUP BY localDate
+     ORDER BY localDate`,
+    [maxDate],
+  );
 }

@@ -66,3 +66,21 @@ it('clears the light on foreground the next day', async () => {
 
   expect(screen.getByText('No reading today')).toBeOnTheScreen();
 });
+
+describe('a reading dated a year ahead', () => {
+  beforeEach(() =>
+    renderApp({readings: [READY_TODAY, {daysAgo: -365, rmssdMs: 99}]}),
+  );
+
+  it('is not the last reading', () => {
+    expect(
+      screen.getByRole('button', {name: /^RMSSD .* 55 ms$/}),
+    ).toBeOnTheScreen();
+  });
+
+  it('stays in History', async () => {
+    await pressButton('History');
+
+    expect(screen.getByText('RMSSD 99 ms')).toBeOnTheScreen();
+  });
+});

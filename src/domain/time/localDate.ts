@@ -3,6 +3,9 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 
+// UTC offsets span 26 h, so local dates differ by at most 2 days.
+const MAX_FUTURE_DAY_COUNT = 2;
+
 /** A calendar date as yyyy-MM-dd. String order equals date order. */
 export type LocalDate = string;
 
@@ -46,4 +49,9 @@ export function getTrailingRange(
 
 export function getSingleDayRange(date: LocalDate): DateRange {
   return {startDate: date, endDate: date};
+}
+
+/** Returns the latest date that travel can produce. A later one comes from a wrong device clock. */
+export function getMaxPlausibleDate(today: LocalDate): LocalDate {
+  return addLocalDays(today, MAX_FUTURE_DAY_COUNT);
 }

@@ -15,6 +15,13 @@ export type TrainingState = {
   resonancePaceBpm: number | null;
 };
 
+export const INITIAL_TRAINING_STATE: TrainingState = {
+  startDate: null,
+  streakDays: 0,
+  lastDoneDate: null,
+  resonancePaceBpm: null,
+};
+
 /** The goal, streak and pace that `getTrainingProgress` derives for one date. */
 export type TrainingProgress = {
   /** 0 in the first week. */
@@ -88,4 +95,18 @@ export function updateTrainingStreak(
   return isGoalMet && isNewDate
     ? {...state, startDate, streakDays: streakDays + 1, lastDoneDate: date}
     : {...state, startDate};
+}
+
+export type DailyTrainingTotal = {localDate: LocalDate; completedSec: number};
+
+/** Restarts the program, keeping its pace, and replays `totals`, which must be in date order. */
+export function rebuildTrainingState(
+  {resonancePaceBpm}: TrainingState,
+  totals: readonly DailyTrainingTotal[],
+): TrainingState {
+  return totals.reduce(
+    (state, {localDate, completedSec}) =>
+      updateTrainingStreak(state, localDate, completedSec),
+    {...INITIAL_TRAINING_STATE, resonancePaceBpm},
+  );
 }

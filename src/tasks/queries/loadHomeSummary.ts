@@ -3,7 +3,11 @@ import {
   isReliableReading,
   type ReadingSummary,
 } from '../../domain/records/Reading';
-import {getSingleDayRange, type LocalDate} from '../../domain/time/localDate';
+import {
+  getMaxPlausibleDate,
+  getSingleDayRange,
+  type LocalDate,
+} from '../../domain/time/localDate';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
 import {
   findLatestReading,
@@ -35,7 +39,7 @@ export async function loadHomeSummary(
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,
     trainingProgress: await loadTrainingProgress(store, today),
-    latestReading: await findLatestReading(store),
+    latestReading: await findLatestReading(store, getMaxPlausibleDate(today)),
     hasReadingToday: todayReadings.length > 0,
     todayAssessment: reliableReading
       ? await loadReadingAssessment(store, reliableReading)

@@ -1,12 +1,45 @@
-import {getSingleDayRange, type LocalDate} from '../../domain/time/localDate';
+import {
+  getMaxPlausibleDate,
+  getSingleDayRange,
+  type LocalDate,
+} from '../../domain/time/localDate';
 import {
   getTrainingProgress,
+  rebuildTrainingState,
   sumTrainingSec,
   type TrainingProgress,
+  type TrainingState,
 } from '../../domain/training/trainingProgram';
 import type {RecordStore} from '../../storage/RecordStore';
 import {listSessionsByDate} from '../../storage/sessionRepository';
-import {loadTrainingState} from '../../storage/trainingRepository';
+import {
+  hasTrainingSession,
+  listDailyTrainingTotals,
+  loadTrainingState,
+} from '../../storage/trainingRepository';
+
+/**
+ * Returns the stored state, or one rebuilt from the sessions when it has a date
+ * after `getMaxPlausibleDate`, or neither a session nor a completed date.
+ */
+export async function loadEffectiveTrainingState(
+  store: RecordStore,
+  today: LocalDate,
+): Promise<TrainingState> {
+  const state = await loadTrainingState(store);
+  const {startDate, lastDoneDate} = state;
+  const maxDate = getMaxPlausibleDate(today);
+  if ([startDate, lastDoneDate].some(date => date !== null && date > maxDate)) {
+    return rebuildTrainingState(
+      state,
+      await listDailyTrainingTotals(store, maxDate),
+    );
+  }
+  if (startDate && !lastDoneDate && !(await hasTrainingSession(store))) {
+    return rebuildTrainingState(state, []);
+  }
+  return state;
+}
 
 export async function loadTrainingProgress(
   store: RecordStore,
@@ -14,7 +47,7 @@ export async function loadTrainingProgress(
 ): Promise<TrainingProgress> {
   const sessions = await listSessionsByDate(store, getSingleDayRange(today));
   return getTrainingProgress(
-    await loadTrainingState(store),
+    await loadEffectiveTrainingState(store, today),
     today,
     sumTrainingSec(sessions),
   );

@@ -3,8 +3,8 @@ import type {Session} from '../../domain/records/Session';
 import {getSingleDayRange} from '../../domain/time/localDate';
 import type {SweepEvaluation} from '../../domain/training/resonance';
 import {
-  updateTrainingStreak,
   sumTrainingSec,
+  updateTrainingStreak,
 } from '../../domain/training/trainingProgram';
 import type {RecordStore} from '../../storage/RecordStore';
 import {createSaveResonanceResultCommand} from '../../storage/resonanceRepository';
@@ -13,10 +13,8 @@ import {
   listSessionsByDate,
 } from '../../storage/sessionRepository';
 import type {SqlCommand} from '../../storage/SqlDatabase';
-import {
-  createSaveTrainingStateCommand,
-  loadTrainingState,
-} from '../../storage/trainingRepository';
+import {createSaveTrainingStateCommand} from '../../storage/trainingRepository';
+import {loadEffectiveTrainingState} from '../queries/loadTrainingProgress';
 
 async function createStreakUpdateCommand(
   store: RecordStore,
@@ -29,7 +27,7 @@ async function createStreakUpdateCommand(
   );
   const otherSessions = storedSessions.filter(({id}) => id !== session.id);
   const completedSec = sumTrainingSec([...otherSessions, session]);
-  const state = await loadTrainingState(store);
+  const state = await loadEffectiveTrainingState(store, date);
   return createSaveTrainingStateCommand(
     updateTrainingStreak(state, date, completedSec),
   );

@@ -1,5 +1,6 @@
 import {loadTrainingProgress} from '../../../src/tasks/queries/loadTrainingProgress';
 import {deleteRecord} from '../../../src/tasks/records/deleteRecord';
+import {saveResonancePace} from '../../../src/tasks/records/saveResonancePace';
 import {saveSession} from '../../../src/tasks/records/saveSession';
 import {createInMemoryStore} from '../../fakes/createInMemoryDatabase';
 import {buildSession} from '../../support/records';
@@ -62,4 +63,54 @@ it('keeps a completed date when its session is deleted', async () => {
   await deleteRecord(store, {recordType: 'session', recordId: 'session'});
 
   expect(await loadProgress()).toMatchObject({isGoalMet: true, streakDays: 1});
+});
+
+describe('training once with the date a year ahead', () => {
+  async function trainOnDates(...dates) {
+    for (const date of dates) {
+      await saveTraining({time: `${date}T07:00`, durationSec: 1200});
+    }
+  }
+
+  it('is followed by a streak of 3 after three correct dates', async () => {
+    await trainOnDates('2028-01-04', '2027-01-04', '2027-01-05', '2027-01-06');
+
+    expect((await loadProgress('2027-01-06')).streakDays).toBe(3);
+  });
+
+  it('starts week 1 on the first correct date', async () => {
+    await trainOnDates('2028-01-04', '2027-01-04');
+
+    expect((await loadProgress('2027-01-11')).weekIndex).toBe(1);
+  });
+
+  it('does not break the streak that preceded it', async () => {
+    await trainOnDates('2027-01-02', '2027-01-03', '2028-01-04', '2027-01-04');
+
+    expect((await loadProgress()).streakDays).toBe(3);
+  });
+});
+
+it.each([
+  ['2027-01-06', 1],
+  ['2027-01-07', 0],
+])(
+  'on January 4 counts a goal met on %s as a streak of %i',
+  async (date, expectedDays) => {
+    await saveTraining({time: `${date}T07:00`});
+
+    expect((await loadProgress()).streakDays).toBe(expectedDays);
+  },
+);
+
+it('restarts the program with its pace when no session or completed date remains', async () => {
+  await saveResonancePace(store, 5.5);
+  await saveTraining({
+    id: 'session',
+    durationSec: 60,
+    time: '2026-10-01T07:00',
+  });
+  await deleteRecord(store, {recordType: 'session', recordId: 'session'});
+
+  expect(await loadProgress()).toMatchObject({weekIndex: 0, paceBpm: 5.5});
 });
