@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {useRecordStore} from '../contexts/RecordStoreContext';
 import type {RecordStore} from '../storage/RecordStore';
 import {logError} from '../utils/logError';
@@ -17,35 +17,35 @@ export function useRecordQuery<Data>(
   runQuery: (store: RecordStore) => Promise<Data>,
 ): QueryState<Data> {
   const store = useRecordStore();
-  const isFocused = useIsFocused();
+
   const [state, setState] = useState<QueryState<Data>>({status: 'loading'});
 
-  useEffect(() => {
-    if (!isFocused) {
-      return;
-    }
-    let latestRunId = 0;
-    async function refreshState() {
-      const runId = ++latestRunId;
-      let nextState: QueryState<Data>;
-      try {
-        nextState = {status: 'loaded', data: await runQuery(store)};
-      } catch (error) {
-        logError(error);
-        nextState = {status: 'failed', retryQuery: refreshState};
+  // Unlike `useIsFocused`, `useFocusEffect` causes no render on blur.
+  useFocusEffect(
+    useCallback(() => {
+      let latestRunId = 0;
+      async function refreshState() {
+        const runId = ++latestRunId;
+        let nextState: QueryState<Data>;
+        try {
+          nextState = {status: 'loaded', data: await runQuery(store)};
+        } catch (error) {
+          logError(error);
+          nextState = {status: 'failed', retryQuery: refreshState};
+        }
+        if (runId === latestRunId) {
+          setState(nextState);
+        }
       }
-      if (runId === latestRunId) {
-        setState(nextState);
-      }
-    }
 
-    refreshState();
-    const unsubscribe = store.subscribe(refreshState);
-    return () => {
-      latestRunId++;
-      unsubscribe();
-    };
-  }, [store, runQuery, isFocused]);
+      refreshState();
+      const unsubscribe = store.subscribe(refreshState);
+      return () => {
+        latestRunId++;
+        unsubscribe();
+      };
+    }, [store, runQuery]),
+  );
 
   return state;
 }

@@ -1,21 +1,24 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
 import {FlatList, type ListRenderItemInfo} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
 import {ErrorNotice} from '../../components/feedback/ErrorNotice';
-import {QueryView} from '../../components/feedback/QueryView';
+import {Spinner} from '../../components/feedback/Spinner';
 import {StatusCard} from '../../components/feedback/StatusCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {screenStyles} from '../../components/layout/ScreenScrollView';
 import {useLocale} from '../../contexts/LocaleContext';
+import {useRecordStore} from '../../contexts/RecordStoreContext';
+import {useObservableState} from '../../hooks/useObservableState';
 import type {StackScreenProps} from '../../navigation/routes';
 import {
   EMPTY_HISTORY_FILTER,
   type HistoryEntry,
 } from '../../storage/historyRepository';
+import {HistoryPager} from '../../tasks/queries/HistoryPager';
 import {HistoryFilters} from './HistoryFilters';
 import {HistoryRow} from './HistoryRow';
-import {useHistoryPages} from './useHistoryPages';
 
 function renderEntry({item}: ListRenderItemInfo<HistoryEntry>) {
   return <HistoryRow entry={item} />;
@@ -25,10 +28,43 @@ function getEntryKey({record}: HistoryEntry): string {
   return record.id;
 }
 
+type EmptyCardProps = {isFiltered: boolean; onClearFilters: () => void};
+
+function EmptyHistoryCard({isFiltered, onClearFilters}: EmptyCardProps) {
+  const {t} = useLocale();
+  return isFiltered ? (
+    <StatusCard
+      icon="filter-off-outline"
+      title={t('history.noMatchTitle')}
+      message={t('history.noMatchMessage')}>
+      <Button
+        label={t('history.clearFilters')}
+        variant="secondary"
+        onPress={onClearFilters}
+      />
+    </StatusCard>
+  ) : (
+    <StatusCard
+      icon="history"
+      title={t('history.emptyTitle')}
+      message={t('history.emptyMessage')}
+    />
+  );
+}
+
 export function HistoryScreen({navigation}: StackScreenProps<'History'>) {
   const {t} = useLocale();
   const [filter, setFilter] = useState(EMPTY_HISTORY_FILTER);
-  const {query, nextPageAction} = useHistoryPages(filter);
+  const store = useRecordStore();
+  const pager = useMemo(() => new HistoryPager(store, filter), [store, filter]);
+  const {status, entries, hasMore} = useObservableState(pager);
+  useFocusEffect(
+    useCallback(() => {
+      pager.reloadEntries();
+      return store.subscribe(pager.reloadEntries);
+    }, [store, pager]),
+  );
+
   const isFiltered =
     filter.recordType !== 'all' ||
     filter.dateRange !== null ||
@@ -44,13 +80,21 @@ export function HistoryScreen({navigation}: StackScreenProps<'History'>) {
           onPress={() => navigation.navigate('Export')}
         />
       }
+      footer={
+        status === 'failed' && (
+          <ErrorNotice
+            message={t('errors.loadFailed')}
+            onRetry={pager.retryLoad}
+          />
+        )
+      }
       isScrollable={false}>
       <FlatList
         testID="history-list"
-        data={query.status === 'loaded' ? query.data.entries : null}
+        data={entries}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
-        onEndReached={() => nextPageAction.runAction()}
+        onEndReached={hasMore ? pager.loadNextPage : null}
         // In viewport heights. The default is 2 px, at which scrolling stalls.
         onEndReachedThreshold={2}
         contentContainerStyle={screenStyles.content}
@@ -58,37 +102,14 @@ export function HistoryScreen({navigation}: StackScreenProps<'History'>) {
           <HistoryFilters filter={filter} onChange={setFilter} />
         }
         ListEmptyComponent={
-          <QueryView query={query}>
-            {() =>
-              isFiltered ? (
-                <StatusCard
-                  icon="filter-off-outline"
-                  title={t('history.noMatchTitle')}
-                  message={t('history.noMatchMessage')}>
-                  <Button
-                    label={t('history.clearFilters')}
-                    variant="secondary"
-                    onPress={() => setFilter(EMPTY_HISTORY_FILTER)}
-                  />
-                </StatusCard>
-              ) : (
-                <StatusCard
-                  icon="history"
-                  title={t('history.emptyTitle')}
-                  message={t('history.emptyMessage')}
-                />
-              )
-            }
-          </QueryView>
-        }
-        ListFooterComponent={
-          nextPageAction.status === 'failed' ? (
-            <ErrorNotice
-              message={t('errors.loadFailed')}
-              onRetry={nextPageAction.retryAction}
+          status === 'loaded' ? (
+            <EmptyHistoryCard
+              isFiltered={isFiltered}
+              onClearFilters={() => setFilter(EMPTY_HISTORY_FILTER)}
             />
           ) : null
         }
+        ListFooterComponent={status === 'loading' ? <Spinner /> : null}
       />
     </ScreenLayout>
   );
