@@ -19,8 +19,8 @@ import {
   toLocalDate,
 } from '../src/domain/time/localDate';
 import {
-  updateTrainingStreak,
   getTrainingProgress,
+  updateTrainingStreak,
 } from '../src/domain/training/trainingProgram';
 import {createReplaceTagsCommands} from '../src/storage/annotationRepository';
 import {createSaveReadingCommands} from '../src/storage/readingRepository';
@@ -31,20 +31,11 @@ import {
   createSaveTrainingStateCommand,
   loadTrainingState,
 } from '../src/storage/trainingRepository';
-import {createRandom} from './createRandom';
+import {createRandom, pickValue, type RandomGenerator} from './createRandom';
 import {generateRestingBeats} from './strap/beatGenerators';
 import {FAKE_STRAP} from './strap/FakeStrapSource';
 
 const READING_MS = 120_000;
-
-type RandomGenerator = () => number;
-
-function pickValue<Value>(
-  values: readonly Value[],
-  getRandom: RandomGenerator,
-): Value {
-  return values[Math.floor(getRandom() * values.length)];
-}
 
 // Returns a random minute of `hour` on `date`, at most `Date.now()`.
 function pickStartEpochMs(

@@ -14,8 +14,11 @@ async function trainFiveMinutes() {
   await pressButton('Done');
 }
 
-it('starts in week 1 with a streak of 0', () => {
+it('starts in week 1', () => {
   expect(screen.getByText('Week 1')).toBeOnTheScreen();
+});
+
+it('starts with a streak of 0', () => {
   expect(screen.getByLabelText('Training streak, 0 days')).toBeOnTheScreen();
 });
 

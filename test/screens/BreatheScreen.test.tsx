@@ -23,20 +23,26 @@ it('lists the four protocols with their phase seconds', async () => {
   ]);
 });
 
-it('persists the choices across a relaunch', async () => {
+it.each([
+  ['radio', /^Relax/, true],
+  ['switch', 'Tones', false],
+  ['switch', 'Vibration', true],
+])('persists the %s %s across a relaunch', async (role, name, checked) => {
   const {services} = await openBreathe();
-  await pressControl('radio', /^Relax/);
-  await pressButton('One minute longer');
-  await pressControl('switch', 'Tones');
-  await pressControl('switch', 'Vibration');
-
+  await pressControl(role, name);
   await relaunchApp(services);
   await openTab('Breathe');
 
-  expect(screen.getByRole('radio', {name: /^Relax/})).toBeChecked();
+  expect(screen.getByRole(role, {name, checked})).toBeOnTheScreen();
+});
+
+it('persists the duration across a relaunch', async () => {
+  const {services} = await openBreathe();
+  await pressButton('One minute longer');
+  await relaunchApp(services);
+  await openTab('Breathe');
+
   expect(screen.getByText('6 min')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', {name: 'Tones'})).not.toBeChecked();
-  expect(screen.getByRole('switch', {name: 'Vibration'})).toBeChecked();
 });
 
 it.each([

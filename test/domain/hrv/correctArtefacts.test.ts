@@ -1,4 +1,3 @@
-import {classifyLiveBeats} from '../../../src/domain/hrv/classifyLiveBeats';
 import {correctArtefacts} from '../../../src/domain/hrv/correctArtefacts';
 
 const createSeries = (rrMs, neighborMs) => [
@@ -60,14 +59,25 @@ it('returns null for fewer than 2 valid intervals', () => {
   expect(correctArtefacts([1000, 2500])).toBeNull();
 });
 
-it.each([
-  [2, 0],
-  [3, 1],
-])(
-  'counts a live artefact with %i following beats as %i',
-  (followingCount, expectedCount) => {
-    const rrRaw = [1000, 1000, 1000, 1500, ...Array(followingCount).fill(1000)];
+it('compares with the median, which one extreme neighbor does not shift', () => {
+  // The mean of the neighbors of each 600 ms beat beside index 4 is 860 ms.
+  expect(correctArtefacts(createSeries(1900, 600)).artefactIndexes).toEqual([
+    4,
+  ]);
+});
 
-    expect(classifyLiveBeats(rrRaw).artefactCount).toBe(expectedCount);
+it.each([
+  [3, [6, 7, 8]],
+  [4, []],
+])(
+  'with 5 neighbors rejects from a run of %i long beats the indexes %j',
+  (runLength, expectedIndexes) => {
+    const rrRaw = [
+      ...Array(6).fill(800),
+      ...Array(runLength).fill(1100),
+      ...Array(6).fill(800),
+    ];
+
+    expect(correctArtefacts(rrRaw).artefactIndexes).toEqual(expectedIndexes);
   },
 );
