@@ -7,10 +7,10 @@ import type {
 } from '../../src/services/StrapSource';
 import {Emitter, type Unsubscribe} from '../../src/utils/Emitter';
 import {ObservableState} from '../../src/utils/ObservableState';
+import {skipPackets} from './packetStream';
 import type {StrapScenario} from './strapScenarios';
 
 const ADVERTISING_INTERVAL_MS = 500;
-const BATTERY_PERCENT = 80;
 
 export const FAKE_STRAP = {
   id: 'A0:9E:1A:7A:3F:2C',
@@ -23,6 +23,8 @@ type RadioState = {
   adapterState: AdapterState;
   isPermissionGranted: boolean;
   isInRange: boolean;
+  batteryPercent: number;
+  advertisement: StrapAdvertisement;
 };
 
 /** Simulates the phone's radio and one Polar H10 that sends byte packets. */
@@ -30,8 +32,11 @@ export class FakeStrapSource
   extends ObservableState<RadioState>
   implements StrapSource
 {
+  readonly requiresInitialScan = false;
   private readonly adapterStateEmitter = new Emitter<AdapterState>();
   private connectionListener: ConnectionListener | null = null;
+  /** A `Date.now()` value, because `performance.now()` stops in device sleep. */
+  private streamStartEpochMs = -Infinity;
   private packetTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private scenario: StrapScenario) {
@@ -39,6 +44,8 @@ export class FakeStrapSource
       adapterState: 'poweredOn',
       isPermissionGranted: true,
       isInRange: !scenario.isAbsent,
+      batteryPercent: 80,
+      advertisement: FAKE_STRAP,
     });
   }
 
@@ -60,20 +67,26 @@ export class FakeStrapSource
   }
 
   startScan(listener: ScanListener): Unsubscribe {
-    return this.watchAdvertisements(() => listener.onAdvertisement(FAKE_STRAP));
+    return this.watchAdvertisements(() =>
+      listener.onAdvertisement(this.getState().advertisement),
+    );
   }
 
   connectStrap(
-    _strapId: string,
+    strapId: string,
     timeoutMs: number,
     listener: ConnectionListener,
   ): Unsubscribe {
     const stopWatching = this.watchAdvertisements(() => {
+      const {advertisement, batteryPercent} = this.getState();
+      if (strapId !== advertisement.id) {
+        return;
+      }
       endAttempt();
       this.connectionListener = listener;
       this.startPacketStream();
       listener.onConnect();
-      this.connectionListener?.onBatteryLevel(BATTERY_PERCENT);
+      this.connectionListener?.onBatteryLevel(batteryPercent);
     });
     const timeoutTimer = setTimeout(() => {
       endAttempt();
@@ -99,6 +112,7 @@ export class FakeStrapSource
   /** On an open link, the scenario's stream starts at once. */
   setScenario(scenario: StrapScenario): void {
     this.scenario = scenario;
+    this.streamStartEpochMs = -Infinity;
     this.updateRadio({isInRange: !scenario.isAbsent});
     if (this.isConnected()) {
       this.startPacketStream();
@@ -132,9 +146,17 @@ export class FakeStrapSource
   }
 
   private startPacketStream(): void {
-    const {createPacketStream, disconnectAtSec = Infinity} = this.scenario;
-    const stream = createPacketStream();
-    const startMs = performance.now();
+    const {
+      createPacketStream,
+      disconnectAtSec = Infinity,
+      timelineMs = 0,
+    } = this.scenario;
+    if (Math.abs(Date.now() - this.streamStartEpochMs) >= timelineMs) {
+      this.streamStartEpochMs = Date.now();
+    }
+    const elapsedMs = Date.now() - this.streamStartEpochMs;
+    const stream = skipPackets(createPacketStream(), elapsedMs);
+    const startMs = performance.now() - elapsedMs;
     const scheduleNextPacket = () => {
       const {done, value: packet} = stream.next();
       if (done) {

@@ -66,3 +66,15 @@ export function* packetizeBeats(rrIntervalsMs: Iterable<number>): PacketStream {
     };
   }
 }
+
+/** Omits the packets of `stream` before `startOffsetMs`. */
+export function* skipPackets(
+  stream: PacketStream,
+  startOffsetMs: number,
+): PacketStream {
+  for (const packet of stream) {
+    if (packet.offsetMs >= startOffsetMs) {
+      yield packet;
+    }
+  }
+}

@@ -1,3 +1,5 @@
+import {getPlanDurationMs} from '../../src/domain/breathing/SessionPlan';
+import {RESONANCE_PLAN} from '../../src/domain/training/resonance';
 import {generateResonanceBeats, generateRestingBeats} from './beatGenerators';
 import {
   encodePacket,
@@ -10,6 +12,8 @@ export type StrapScenario = {
   /** Called at each connection. */
   createPacketStream: () => PacketStream;
   isAbsent?: boolean;
+  /** A reconnect within this time of the first one continues the stream's timeline. */
+  timelineMs?: number;
   /** The strap leaves radio range this long after its stream starts. */
   disconnectAtSec?: number;
 };
@@ -32,6 +36,7 @@ export const STRAP_SCENARIOS = {
   },
   resonance: {
     createPacketStream: () => packetizeBeats(generateResonanceBeats()),
+    timelineMs: getPlanDurationMs(RESONANCE_PLAN),
   },
   disconnect: {createPacketStream: createRestingStream, disconnectAtSec: 100},
   absent: {createPacketStream: createRestingStream, isAbsent: true},

@@ -9,7 +9,7 @@ import {CuePlayer} from '../tasks/breathing/CuePlayer';
 import {useAppStateChange} from './useAppStateChange';
 import {useObservableState, useObservableStatus} from './useObservableState';
 import {useScreenWakeLock} from './useScreenWakeLock';
-import {useStrapLease} from './useStrapLease';
+import {useStrapLease} from './useStrap';
 
 /**
  * Starts a session on mount; later values of `plan` are ignored. While
@@ -38,7 +38,6 @@ export function useBreathingSession(
   useScreenWakeLock(useObservableStatus(session.controller) === 'running');
   useStrapLease({
     isActive: isStrapUsed && isInProgress,
-    isKeptInBackground: true,
   });
 
   return session;

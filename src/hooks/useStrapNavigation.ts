@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSettings} from '../contexts/SettingsContext';
+import {usePairedStrap} from './useStrap';
 
 /** The routes that require a paired strap. */
 export type StrapRouteName = 'Measure' | 'CoherenceLive' | 'ResonanceSweep';
@@ -7,9 +7,9 @@ export type StrapRouteName = 'Measure' | 'CoherenceLive' | 'ResonanceSweep';
 /** Returns a function that opens `routeName`, or Sensor first when no strap is paired. */
 export function useStrapNavigation(): (routeName: StrapRouteName) => void {
   const navigation = useNavigation();
-  const {pairedSensorId} = useSettings().settings;
+  const pairedStrap = usePairedStrap();
   return routeName => {
-    if (pairedSensorId === null) {
+    if (!pairedStrap) {
       navigation.navigate('Sensor', {nextRouteName: routeName});
     } else {
       navigation.navigate(routeName);

@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {SessionPlan} from '../domain/breathing/SessionPlan';
 import type {RecordReference} from '../domain/records/Annotation';
+import type {ReadingLengthSec} from '../domain/records/Reading';
 import type {StrapRouteName} from '../hooks/useStrapNavigation';
 
 export type TabParamList = {
@@ -20,9 +21,11 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SessionPlayer: {plan: SessionPlan};
   SessionSummary: {sessionId: string};
-  /** `nextRouteName` replaces Sensor once a strap is connected. */
-  Sensor: {nextRouteName: StrapRouteName} | undefined;
-  Measure: undefined;
+  /** `nextRouteName` opens once a strap is connected. `isSearchRequested` lists straps although one is paired. */
+  Sensor:
+    {nextRouteName: StrapRouteName; isSearchRequested?: boolean} | undefined;
+  /** `lengthSec` overrides the default length. */
+  Measure: {lengthSec?: ReadingLengthSec} | undefined;
   /** `isOfferPending`: the draft is shortened, and the user has not chosen to keep it. */
   Result: {isOfferPending: boolean} | undefined;
   CoherenceLive: undefined;

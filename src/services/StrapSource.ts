@@ -1,9 +1,10 @@
+import type {Strap} from '../domain/strap/Strap';
 import type {Unsubscribe} from '../utils/Emitter';
 
-export type AdapterState = 'poweredOn' | 'poweredOff' | 'unsupported';
+/** The time that a system pairing dialog may delay discovery or the first packet. */
+export const PAIRING_TIMEOUT_MS = 45_000;
 
-/** `name` is null when the device advertises none. */
-export type Strap = {id: string; name: string | null};
+export type AdapterState = 'poweredOn' | 'poweredOff' | 'unsupported';
 
 export type StrapAdvertisement = Strap & {
   rssiDbm: number | null;
@@ -38,6 +39,8 @@ export type ConnectionListener = {
  * synchronously, nor after the returned function has been called.
  */
 export interface StrapSource {
+  /** Whether `connectStrap` fails for a strap that no scan has seen since Bluetooth started. */
+  readonly requiresInitialScan: boolean;
   /** May show the system prompt. Resolves to whether Bluetooth use is allowed. */
   requestPermission(): Promise<boolean>;
   /** Never prompts. */
@@ -47,8 +50,9 @@ export interface StrapSource {
   /** Requires 'poweredOn'. The returned function stops the scan. */
   startScan(listener: ScanListener): Unsubscribe;
   /**
-   * Makes one connection attempt; requires 'poweredOn'. The returned function
-   * cancels the attempt or closes the link.
+   * Makes one connection attempt; requires 'poweredOn'. `timeoutMs` limits the
+   * connect stage and `PAIRING_TIMEOUT_MS` the discovery stage. The returned
+   * function cancels the attempt or closes the link.
    */
   connectStrap(
     strapId: string,

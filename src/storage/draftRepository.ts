@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import type {Tags} from '../domain/records/Annotation';
-import type {Reading} from '../domain/records/Reading';
+import {READING_LENGTHS_SEC} from '../domain/records/Reading';
 import {
   READING_SERIES_SCHEMA,
   READING_SUMMARY_SCHEMA,
@@ -16,10 +15,12 @@ const DRAFT_SCHEMA = v.object({
     ...READING_SERIES_SCHEMA.entries,
   }),
   tags: TAGS_SCHEMA,
+  /** The selected length, which "Measure again" repeats. */
+  lengthSec: v.optional(v.picklist(READING_LENGTHS_SEC)),
 });
 
 /** A finished reading that the user has neither saved nor discarded. */
-export type ReadingDraft = {reading: Reading; tags: Tags};
+export type ReadingDraft = v.InferOutput<typeof DRAFT_SCHEMA>;
 
 /** Returns null when there is no draft, or its JSON is invalid. */
 export async function findDraft(

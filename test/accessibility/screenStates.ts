@@ -32,7 +32,7 @@ export const SCREEN_STATES = {
   },
   'Sensor when connected': () => navigateToScreen('Home', 'Strap'),
   'Sensor when scanning': () =>
-    navigateToScreen('Home', 'Strap', 'Forget strap'),
+    navigateToScreen('Home', 'Strap', 'Use another strap'),
   'Measure setup': () => navigateToScreen('Home', 'Measure HRV'),
   Measure: () => startRecording(),
   Result: completeReading,

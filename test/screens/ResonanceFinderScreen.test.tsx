@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
 import {findLatestResonanceResult} from '../../src/storage/resonanceRepository';
-import {advanceSeconds} from '../support/clock';
+import {advanceSeconds, suspendAppUntil} from '../support/clock';
 import {listStoredSessions, seedResonanceResult} from '../support/records';
 import {renderApp} from '../support/renderApp';
 import {openTab, pressButton, startSweep} from '../support/userActions';
@@ -84,4 +84,12 @@ it('keeps the default pace until "Use this pace"', async () => {
   expect(
     screen.getByLabelText('Recommended pace, 6.0 / min'),
   ).toBeOnTheScreen();
+});
+
+it('finds 5.5 after 5 s in the background in block 2', async () => {
+  await runSweep(200);
+  await suspendAppUntil(Date.now() + 5000);
+  await advanceSeconds(395);
+
+  expect(screen.getByText('Your best pace: 5.5 / min')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {FAKE_STRAP} from '../../dev/strap/FakeStrapSource';
 import {advanceSeconds, setAppState} from '../support/clock';
 import {createRepeatingScenario} from '../support/createRepeatingScenario';
 import {relaunchApp, renderApp} from '../support/renderApp';
@@ -46,6 +47,7 @@ it('reconnects the remembered strap after a relaunch', async () => {
 it('disconnects a forgotten strap', async () => {
   const {strap} = await openSensor({isPaired: true});
   await pressButton('Forget strap');
+  await pressButton('Forget');
   await advanceSeconds(2);
 
   expect(strap.isConnected()).toBe(false);
@@ -124,4 +126,60 @@ it('continues to the requesting screen once connected', async () => {
   await pairStrap();
 
   expect(screen.getByRole('heading', {name: 'Measure HRV'})).toBeOnTheScreen();
+});
+
+it('keeps the strap when "Forget strap" is cancelled', async () => {
+  const {strap} = await openSensor({isPaired: true});
+  await pressButton('Forget strap');
+  await pressButton('Cancel');
+
+  expect(strap.isConnected()).toBe(true);
+});
+
+it('returns to the list when a pairing attempt is cancelled', async () => {
+  const {strap} = await openSensor();
+  strap.updateRadio({isInRange: false});
+  await pairStrap();
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Looking for straps…')).toBeOnTheScreen();
+});
+
+describe.each([
+  [10, 'Battery low · 10%', 'battery-alert-variant-outline'],
+  [11, 'Battery 11%', 'battery-10'],
+  [100, 'Battery 100%', 'battery'],
+])('a battery level of %i%%', (batteryPercent, expectedText, expectedIcon) => {
+  beforeEach(() => openSensor({isPaired: true, radio: {batteryPercent}}));
+
+  it(`reads "${expectedText}"`, () => {
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it(`has the icon ${expectedIcon}`, () => {
+    expect(
+      screen.UNSAFE_queryAllByProps({name: expectedIcon}),
+    ).not.toHaveLength(0);
+  });
+});
+
+describe('a device that is not named "Polar H…"', () => {
+  let strap;
+  beforeEach(async () => {
+    const advertisement = {...FAKE_STRAP, name: 'Polar Sense 1A2B3C4D'};
+    ({strap} = await openSensor({radio: {advertisement}}));
+    await pressButton(/^Polar Sense/);
+    await advanceSeconds(2);
+  });
+
+  it('is not paired before the user answers', () => {
+    expect(strap.isConnected()).toBe(false);
+  });
+
+  it('is paired once the user confirms a chest strap', async () => {
+    await pressButton('Yes, it’s a chest strap');
+    await advanceSeconds(2);
+
+    expect(strap.isConnected()).toBe(true);
+  });
 });

@@ -7,7 +7,7 @@ import {Row} from '../../components/layout/Row';
 import {LiveHeartRate} from '../../components/strap/LiveHeartRate';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useObservableState} from '../../hooks/useObservableState';
-import {useStrapStatus} from '../../hooks/useStrapStatus';
+import {useStrap} from '../../hooks/useStrap';
 import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
 import {SPACING} from '../../theme/layoutTokens';
 
@@ -15,7 +15,7 @@ const FULL_BAR_SWING_BPM = 30;
 
 export function CoherencePanel({swingTracker}: {swingTracker: SwingTracker}) {
   const {t, formatBpm} = useLocale();
-  const strapStatus = useStrapStatus();
+  const strapStatus = useStrap().status;
   const {swingBpm} = useObservableState(swingTracker);
   return (
     <Card style={styles.card}>

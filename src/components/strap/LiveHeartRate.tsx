@@ -1,5 +1,5 @@
 import {useLocale} from '../../contexts/LocaleContext';
-import {useHeartRate} from '../../hooks/useHeartRate';
+import {useHeartRate} from '../../hooks/useStrap';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Row} from '../layout/Row';

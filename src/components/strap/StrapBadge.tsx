@@ -1,33 +1,35 @@
 import {StyleSheet} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useStrapConnection} from '../../contexts/StrapContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useObservableState} from '../../hooks/useObservableState';
 import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Row} from '../layout/Row';
+import {useBatteryStatus} from './useBatteryStatus';
 
 /** Shows the battery level of the connected strap in a screen header. */
 export function StrapBadge() {
-  const {t, formatPercent} = useLocale();
+  const {t} = useLocale();
   const {colors} = useTheme();
-  const connection = useObservableState(useStrapConnection());
-  if (connection.status !== 'connected' || connection.batteryPercent === null) {
+  const battery = useBatteryStatus();
+  if (!battery) {
     return null;
   }
-  const batteryText = formatPercent(connection.batteryPercent);
   return (
     <Row
       accessible
-      aria-label={t('sensor.battery.level', {value: batteryText})}
+      aria-label={battery.description}
       style={[styles.badge, {backgroundColor: colors.surfaceVariant}]}>
       <Icon name="bluetooth-connect" size={16} />
-      <Icon name="battery" size={16} />
+      <Icon
+        name={battery.icon}
+        size={16}
+        color={battery.isLow ? 'error' : 'text'}
+      />
       <AppText
         variant="label"
         maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
-        {batteryText}
+        {battery.isLow ? t('sensor.battery.low') : battery.percentText}
       </AppText>
     </Row>
   );
@@ -35,6 +37,7 @@ export function StrapBadge() {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '45%',
     gap: 2,
     marginRight: SPACING.md,
     paddingHorizontal: SPACING.sm,

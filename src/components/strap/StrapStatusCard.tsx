@@ -1,4 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren} from 'react';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import type {StrapStatus} from '../../tasks/strap/getStrapStatus';
@@ -71,14 +72,21 @@ function StrapStatusAction({status}: Props) {
   }
 }
 
-export function StrapStatusCard({status}: Props) {
+export function useStrapStatusText(status: Props['status']) {
   const {t} = useLocale();
+  return {
+    icon: STATUS_ICONS[status],
+    title: t(`sensor.states.${status}.title`),
+    message: t(`sensor.states.${status}.message`),
+  };
+}
+
+export function StrapStatusCard({status, children}: PropsWithChildren<Props>) {
+  const statusText = useStrapStatusText(status);
   return (
-    <StatusCard
-      icon={STATUS_ICONS[status]}
-      title={t(`sensor.states.${status}.title`)}
-      message={t(`sensor.states.${status}.message`)}>
+    <StatusCard {...statusText}>
       <StrapStatusAction status={status} />
+      {children}
     </StatusCard>
   );
 }

@@ -5,6 +5,8 @@ import type {Reading} from './Reading';
 
 // Missing beats inflate RMSSD without counting as artefacts.
 const MIN_COVERAGE_PERCENT = 80;
+// Duplicated beats deflate it.
+const MAX_COVERAGE_PERCENT = 120;
 
 type Recording = Pick<
   Reading,
@@ -17,20 +19,25 @@ type Recording = Pick<
   | 'shortened'
 > & {
   recordedMs: number;
+  /** Beats from a gap can arrive after it, so gaps raise the upper coverage bound. */
+  totalGapMs?: number;
 };
 
 /**
- * Returns null when `rrRaw` covers too little of `recordedMs` or cannot be
+ * Returns null when `rrRaw` is outside the coverage bounds or cannot be
  * analyzed. `readiness` is 'none' until the reading is saved.
  */
 export function createReading({
   recordedMs,
+  totalGapMs = 0,
   ...recording
 }: Recording): Reading | null {
   const analysis = analyzeRrIntervals(recording.rrRaw, recording.gapIndexes);
+  const rrSumMs = sum(recording.rrRaw);
   if (
     !analysis ||
-    sum(recording.rrRaw) * 100 < MIN_COVERAGE_PERCENT * recordedMs
+    rrSumMs * 100 < MIN_COVERAGE_PERCENT * recordedMs ||
+    rrSumMs * 100 > MAX_COVERAGE_PERCENT * (recordedMs + totalGapMs)
   ) {
     return null;
   }

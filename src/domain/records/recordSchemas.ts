@@ -59,14 +59,14 @@ export const READING_SERIES_SCHEMA = v.object({
   artefactIndexes: v.array(COUNT_SCHEMA),
 }) satisfies v.GenericSchema<ReadingSeries>;
 
-export const TAGS_SCHEMA = v.partial(
+export const TAGS_SCHEMA: v.GenericSchema<unknown, Tags> = v.partial(
   v.strictObject({
     sleep: v.picklist(TAG_VALUES.sleep),
     alcohol: v.picklist(TAG_VALUES.alcohol),
     training: v.picklist(TAG_VALUES.training),
     stress: v.picklist(TAG_VALUES.stress),
   }),
-) satisfies v.GenericSchema<Tags>;
+);
 
 export const RESONANCE_BLOCKS_SCHEMA = v.array(
   v.object({

@@ -6,6 +6,7 @@ import {
   MIN_SESSION_DURATION_MINUTES,
 } from '../breathing/SessionPlan';
 import {POSITIONS, READING_LENGTHS_SEC} from '../records/Reading';
+import type {Strap} from '../strap/Strap';
 import {type Language, LANGUAGES} from './language';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -67,4 +68,13 @@ export function parseSettingsOverrides(json: string | null): Partial<Settings> {
     }
   }
   return overrides;
+}
+
+export function getPairedStrap({
+  pairedSensorId,
+  pairedStrapName,
+}: Settings): Strap | null {
+  return pairedSensorId === null
+    ? null
+    : {id: pairedSensorId, name: pairedStrapName};
 }

@@ -4,13 +4,12 @@ import {Button} from '../../components/controls/Button';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {Card} from '../../components/layout/Card';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
-import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
+import {RequiredStrapCard} from '../../components/strap/RequiredStrapCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {RESONANCE_PACES_BPM} from '../../domain/training/resonance';
 import {DEFAULT_PACE_BPM} from '../../domain/training/trainingProgram';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {useStrapLease} from '../../hooks/useStrapLease';
-import {useStrapStatus} from '../../hooks/useStrapStatus';
+import {useStrap, useStrapLease} from '../../hooks/useStrap';
 import type {StackScreenProps} from '../../navigation/routes';
 import {loadTrainingState} from '../../storage/trainingRepository';
 import {CoherenceLivePlayer} from './CoherenceLivePlayer';
@@ -19,7 +18,7 @@ export function CoherenceLiveScreen({
   navigation,
 }: StackScreenProps<'CoherenceLive'>) {
   const {t, formatNumber} = useLocale();
-  const strapStatus = useStrapStatus();
+  const strapStatus = useStrap().status;
   const trainingQuery = useRecordQuery(loadTrainingState);
   const [selectedPaceBpm, setSelectedPaceBpm] = useState<number | null>(null);
   const [isStarted, setIsStarted] = useState(false);
@@ -50,7 +49,7 @@ export function CoherenceLiveScreen({
           onPress={() => setIsStarted(true)}
         />
       }>
-      <StrapStatusCard status={strapStatus} />
+      <RequiredStrapCard routeName="CoherenceLive" />
       <Card title={t('coherenceLive.pace')}>
         <SegmentedControl
           label={t('coherenceLive.pace')}

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/controls/Button';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useSettings} from '../../contexts/SettingsContext';
+import {usePairedStrap} from '../../hooks/useStrap';
 import {useStrapNavigation} from '../../hooks/useStrapNavigation';
 
 export function HomeActions({hasRecords}: {hasRecords: boolean}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const openStrapScreen = useStrapNavigation();
-  const isPaired = useSettings().settings.pairedSensorId !== null;
+  const pairedStrap = usePairedStrap();
   const openBreathe = () => navigation.navigate('Tabs', {screen: 'Breathe'});
   const openMeasure = () => openStrapScreen('Measure');
 
@@ -36,7 +36,7 @@ export function HomeActions({hasRecords}: {hasRecords: boolean}) {
         icon="weather-windy"
         onPress={openBreathe}
       />
-      {isPaired ? (
+      {pairedStrap ? (
         <Button
           label={t('measure.title')}
           icon="heart-pulse"

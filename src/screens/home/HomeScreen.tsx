@@ -9,11 +9,10 @@ import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {StatRow} from '../../components/StatCard';
 import {StreakCard} from '../../components/StreakCard';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useStrapConnection} from '../../contexts/StrapContext';
 import {getTimeOfDay} from '../../domain/time/timeOfDay';
 import {useLocalDate} from '../../hooks/useLocalDate';
-import {useObservableStatus} from '../../hooks/useObservableState';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {useStrap} from '../../hooks/useStrap';
 import type {TabScreenProps} from '../../navigation/routes';
 import {loadHomeSummary} from '../../tasks/queries/loadHomeSummary';
 import {HomeActions} from './HomeActions';
@@ -24,7 +23,7 @@ import {TrainingGoalCard} from './TrainingGoalCard';
 export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
   const {t} = useLocale();
   const today = useLocalDate();
-  const isConnected = useObservableStatus(useStrapConnection()) === 'connected';
+  const {isConnected} = useStrap();
   const query = useRecordQuery(
     useCallback(store => loadHomeSummary(store, today), [today]),
   );

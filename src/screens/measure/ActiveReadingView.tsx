@@ -1,10 +1,9 @@
 import {Button} from '../../components/controls/Button';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {RequiredStrapCard} from '../../components/strap/RequiredStrapCard';
 import {StrapBadge} from '../../components/strap/StrapBadge';
-import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useCloseScreen} from '../../hooks/useExitGuard';
-import {useStrapStatus} from '../../hooks/useStrapStatus';
 import type {
   ActiveReadingState,
   ReadingOptions,
@@ -16,7 +15,7 @@ type Props = {state: ActiveReadingState; options: ReadingOptions};
 export function ActiveReadingView({state, options}: Props) {
   const {t} = useLocale();
   const closeScreen = useCloseScreen();
-  const strapStatus = useStrapStatus();
+
   return (
     <ScreenLayout
       title={t('measure.activeTitle')}
@@ -30,7 +29,7 @@ export function ActiveReadingView({state, options}: Props) {
         />
       }>
       {state.stage === 'waiting' ? (
-        <StrapStatusCard status={strapStatus} />
+        <RequiredStrapCard routeName="Measure" />
       ) : (
         <MeasureProgress state={state} options={options} />
       )}

@@ -9,7 +9,7 @@ import {Row} from '../../components/layout/Row';
 import {StatCard, StatRow} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {classifyLiveBeats} from '../../domain/hrv/classifyLiveBeats';
-import {useHeartRate} from '../../hooks/useHeartRate';
+import {useHeartRate, useStrap} from '../../hooks/useStrap';
 import {formatDuration, MISSING_VALUE} from '../../i18n/textFormat';
 import type {
   ActiveReadingState,
@@ -20,6 +20,7 @@ type Props = {state: ActiveReadingState; options: ReadingOptions};
 
 export function MeasureProgress({state, options}: Props) {
   const {t, formatNumber, formatSeconds} = useLocale();
+  const {isBluetoothOn} = useStrap();
   const heartRateBpm = useHeartRate();
   const {stage, recordingRemainingSec, rrRaw, gapIndexes} = state;
   const {rrClean, artefactIndexes, artefactCount, qualityGrade} = useMemo(
@@ -49,7 +50,11 @@ export function MeasureProgress({state, options}: Props) {
       {stage === 'reconnecting' ? (
         <StatusCard
           icon="access-point-off"
-          title={t('measure.reconnectingTitle')}
+          title={t(
+            isBluetoothOn
+              ? 'measure.reconnectingTitle'
+              : 'sensor.states.poweredOff.title',
+          )}
           message={t('measure.reconnectingMessage', {time: remainingTimeText})}
         />
       ) : (

@@ -1,17 +1,21 @@
 import {useState} from 'react';
 import {useSettings} from '../../contexts/SettingsContext';
-import {useStrapLease} from '../../hooks/useStrapLease';
+import {usePairedStrap, useStrapLease} from '../../hooks/useStrap';
+import type {StackScreenProps} from '../../navigation/routes';
 import {MeasureSetup} from './MeasureSetup';
 import {ReadingAttempt} from './ReadingAttempt';
 
-export function MeasureScreen() {
-  const {defaultLenSec, position, pairedSensorId} = useSettings().settings;
-  const [lengthSec, setLengthSec] = useState(defaultLenSec);
+export function MeasureScreen({route}: StackScreenProps<'Measure'>) {
+  const {defaultLenSec, position} = useSettings().settings;
+  const pairedStrap = usePairedStrap();
+  const [lengthSec, setLengthSec] = useState(
+    route.params?.lengthSec ?? defaultLenSec,
+  );
   const [attemptCount, setAttemptCount] = useState(0);
   const startAttempt = () => setAttemptCount(attemptCount + 1);
   useStrapLease();
 
-  if (attemptCount === 0 || pairedSensorId === null) {
+  if (attemptCount === 0 || !pairedStrap) {
     return (
       <MeasureSetup
         lengthSec={lengthSec}
@@ -22,8 +26,9 @@ export function MeasureScreen() {
   }
   return (
     <ReadingAttempt
-      key={attemptCount}
-      options={{lengthSec, position, sensorId: pairedSensorId}}
+      // The identifier can change while an attempt waits for its strap.
+      key={`${attemptCount} ${pairedStrap.id}`}
+      options={{lengthSec, position, sensorId: pairedStrap.id}}
       onRetry={startAttempt}
     />
   );

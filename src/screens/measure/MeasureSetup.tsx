@@ -4,14 +4,12 @@ import {ReadingLengthPicker} from '../../components/controls/ReadingLengthPicker
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {Card} from '../../components/layout/Card';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {RequiredStrapCard} from '../../components/strap/RequiredStrapCard';
 import {StrapBadge} from '../../components/strap/StrapBadge';
-import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
-import {useStrapConnection} from '../../contexts/StrapContext';
 import {POSITIONS, type ReadingLengthSec} from '../../domain/records/Reading';
-import {useObservableState} from '../../hooks/useObservableState';
-import {useStrapStatus} from '../../hooks/useStrapStatus';
+import {useStrap} from '../../hooks/useStrap';
 
 type Props = {
   lengthSec: ReadingLengthSec;
@@ -22,9 +20,7 @@ type Props = {
 export function MeasureSetup({lengthSec, onLengthChange, onStart}: Props) {
   const {t} = useLocale();
   const {settings, updateSettings} = useSettings();
-  const strapStatus = useStrapStatus();
-  const isBluetoothOn =
-    useObservableState(useStrapConnection().bluetooth) === 'poweredOn';
+  const {isBluetoothOn} = useStrap();
   return (
     <ScreenLayout
       title={t('measure.title')}
@@ -38,7 +34,7 @@ export function MeasureSetup({lengthSec, onLengthChange, onStart}: Props) {
           onPress={onStart}
         />
       }>
-      <StrapStatusCard status={strapStatus} />
+      <RequiredStrapCard routeName="Measure" />
       <ReadingLengthPicker
         label={t('measure.length')}
         lengthSec={lengthSec}

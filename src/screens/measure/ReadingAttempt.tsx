@@ -22,10 +22,15 @@ export function ReadingAttempt({options, onRetry}: Props) {
   const state = useReadingRecorder(options, outcome => {
     if (outcome.status === 'completed') {
       cuePlayer.playCue('completion', settings);
+    } else if (
+      outcome.status !== 'failed' ||
+      outcome.reason !== 'backgrounded'
+    ) {
+      cuePlayer.playCue('alert', settings);
     }
     if (outcome.status !== 'failed') {
       const {reading} = outcome;
-      draftEditor.openDraft({reading, tags: {}});
+      draftEditor.openDraft({reading, tags: {}, lengthSec: options.lengthSec});
       guard.exitScreen(
         StackActions.replace('Result', {isOfferPending: reading.shortened}),
       );

@@ -1,11 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useStrapConnection} from '../../contexts/StrapContext';
 import {useAppStateChange} from '../../hooks/useAppStateChange';
-import {
-  useObservableState,
-  useObservableStatus,
-} from '../../hooks/useObservableState';
+import {useObservableState} from '../../hooks/useObservableState';
 import {useScreenWakeLock} from '../../hooks/useScreenWakeLock';
+import {useStrapLease} from '../../hooks/useStrap';
 import {
   type ReadingOptions,
   type ReadingOutcome,
@@ -20,7 +18,6 @@ export function useReadingRecorder(
   onFinish: (outcome: ReadingOutcome) => void,
 ): ReadingRecorderState {
   const connection = useStrapConnection();
-  const isConnected = useObservableStatus(connection) === 'connected';
   const [recorder] = useState(() => new ReadingRecorder(options));
   const state = useObservableState(recorder);
 
@@ -41,13 +38,15 @@ export function useReadingRecorder(
     );
   }, [connection, recorder]);
 
-  useEffect(() => {
-    if (isConnected) {
-      recorder.handleConnect();
-    }
-  }, [isConnected, recorder]);
-
-  useAppStateChange({onBackground: recorder.handleBackground});
+  useAppStateChange({
+    onBackground: recorder.handleBackground,
+    onForeground: recorder.startReading,
+  });
+  // A scan would use half of the 10 s in which the strap must reconnect.
+  useStrapLease({
+    isActive: state.status === 'active' && state.rrRaw.length > 0,
+    isScanBlocked: true,
+  });
   useScreenWakeLock(state.status === 'active');
 
   return state;

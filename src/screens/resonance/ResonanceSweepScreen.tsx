@@ -1,9 +1,8 @@
 import {useEffect, useState} from 'react';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
-import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
+import {RequiredStrapCard} from '../../components/strap/RequiredStrapCard';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useStrapLease} from '../../hooks/useStrapLease';
-import {useStrapStatus} from '../../hooks/useStrapStatus';
+import {useStrap, useStrapLease} from '../../hooks/useStrap';
 import type {StackScreenProps} from '../../navigation/routes';
 import {SweepPlayer} from './SweepPlayer';
 
@@ -12,8 +11,7 @@ export function ResonanceSweepScreen({
   navigation,
 }: StackScreenProps<'ResonanceSweep'>) {
   const {t} = useLocale();
-  const strapStatus = useStrapStatus();
-  const isReceiving = strapStatus === 'receiving';
+  const isReceiving = useStrap().status === 'receiving';
   const [isStarted, setIsStarted] = useState(isReceiving);
   useStrapLease();
 
@@ -35,7 +33,7 @@ export function ResonanceSweepScreen({
   }
   return (
     <ScreenLayout title={t('sessionNames.resonance')} backButton="back">
-      <StrapStatusCard status={strapStatus} />
+      <RequiredStrapCard routeName="ResonanceSweep" />
     </ScreenLayout>
   );
 }

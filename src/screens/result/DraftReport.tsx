@@ -13,7 +13,7 @@ import {loadReadingAssessment} from '../../tasks/queries/loadReadingAssessment';
 export function DraftReport({draft}: {draft: ReadingDraft}) {
   const navigation = useNavigation();
   const draftEditor = useDraftEditor();
-  const {reading, tags} = draft;
+  const {reading, tags, lengthSec} = draft;
   // Edits do not affect the assessment, so they do not invalidate its query.
   const [initialReading] = useState(reading);
   const assessmentQuery = useRecordQuery(
@@ -39,7 +39,7 @@ export function DraftReport({draft}: {draft: ReadingDraft}) {
             reading={reading}
             assessment={assessment}
             onMeasureAgain={() =>
-              navigation.dispatch(StackActions.replace('Measure'))
+              navigation.dispatch(StackActions.replace('Measure', {lengthSec}))
             }
           />
           <AnnotationForm

@@ -1,38 +1,58 @@
+import {useState} from 'react';
 import {AppText} from '../../components/AppText';
+import {LinkButton} from '../../components/controls/LinkButton';
+import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
 import {Icon} from '../../components/Icon';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {LiveHeartRate} from '../../components/strap/LiveHeartRate';
+import {useBatteryStatus} from '../../components/strap/useBatteryStatus';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useSettings} from '../../contexts/SettingsContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
-import {useObservableState} from '../../hooks/useObservableState';
+import type {Strap} from '../../domain/strap/Strap';
 
-export function PairedStrapCard() {
-  const {t, formatPercent} = useLocale();
-  const {pairedStrapName} = useSettings().settings;
-  const connection = useObservableState(useStrapConnection());
-  const batteryPercent =
-    connection.status === 'connected' ? connection.batteryPercent : null;
+export function PairedStrapCard({strap}: {strap: Strap}) {
+  const {t} = useLocale();
+  const connection = useStrapConnection();
+  const battery = useBatteryStatus();
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   return (
-    <Card title={pairedStrapName ?? t('sensor.unnamedStrap')}>
+    <Card title={strap.name ?? t('sensor.unnamedStrap')}>
       <Row isJustified>
         <Row>
           <Icon
-            name={batteryPercent === null ? 'battery-unknown' : 'battery'}
+            name={battery?.icon ?? 'battery-unknown'}
             size={20}
-            color="accent"
+            color={battery?.isLow ? 'error' : 'accent'}
           />
           <AppText variant="label" color="textSecondary">
-            {batteryPercent === null
-              ? t('sensor.battery.unknown')
-              : t('sensor.battery.level', {
-                  value: formatPercent(batteryPercent),
-                })}
+            {battery?.description ?? t('sensor.battery.unknown')}
           </AppText>
         </Row>
         <LiveHeartRate />
       </Row>
+      <Row isJustified>
+        <LinkButton
+          icon="swap-horizontal"
+          label={t('sensor.useAnother')}
+          onPress={connection.startSearch}
+        />
+        <LinkButton
+          icon="link-variant-off"
+          label={t('sensor.forget')}
+          onPress={() => setIsConfirmationOpen(true)}
+        />
+      </Row>
+      {isConfirmationOpen && (
+        <ConfirmDialog
+          title={t('sensor.forgetTitle')}
+          message={t('sensor.forgetMessage')}
+          confirmLabel={t('sensor.forgetConfirm')}
+          isDestructive
+          onConfirm={() => connection.forgetStrap()}
+          onCancel={() => setIsConfirmationOpen(false)}
+        />
+      )}
     </Card>
   );
 }

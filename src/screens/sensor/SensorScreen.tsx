@@ -3,14 +3,8 @@ import {Button} from '../../components/controls/Button';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useSettings} from '../../contexts/SettingsContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
-import {
-  useObservableState,
-  useObservableStatus,
-} from '../../hooks/useObservableState';
-import {useStrapLease} from '../../hooks/useStrapLease';
-import {useStrapStatus} from '../../hooks/useStrapStatus';
+import {usePairedStrap, useStrap, useStrapLease} from '../../hooks/useStrap';
 import type {StackScreenProps} from '../../navigation/routes';
 import {PairedStrapCard} from './PairedStrapCard';
 import {StrapSearch} from './StrapSearch';
@@ -18,46 +12,55 @@ import {StrapSearch} from './StrapSearch';
 export function SensorScreen({navigation, route}: StackScreenProps<'Sensor'>) {
   const {t} = useLocale();
   const connection = useStrapConnection();
-  const isPaired = useSettings().settings.pairedSensorId !== null;
-  const isBluetoothOn =
-    useObservableState(connection.bluetooth) === 'poweredOn';
-  const connectionStatus = useObservableStatus(connection);
-  const strapStatus = useStrapStatus();
-  const nextRouteName = route.params?.nextRouteName;
+  const pairedStrap = usePairedStrap();
+  const {status, isConnected, isPairing} = useStrap();
+  const {nextRouteName, isSearchRequested} = route.params ?? {};
   useStrapLease();
 
   useEffect(() => {
-    if (nextRouteName && connectionStatus === 'connected') {
-      navigation.replace(nextRouteName);
+    if (isSearchRequested) {
+      connection.startSearch();
     }
-  }, [navigation, nextRouteName, connectionStatus]);
+    return connection.cancelPairing;
+  }, [connection, isSearchRequested]);
 
-  const isSearching =
-    !isPaired && isBluetoothOn && connectionStatus === 'disconnected';
+  useEffect(() => {
+    if (nextRouteName && isConnected) {
+      // `popTo` replaces this screen when the route is not in the stack.
+      navigation.popTo(nextRouteName);
+    }
+  }, [navigation, nextRouteName, isConnected]);
+
   return (
     <ScreenLayout
       title={t('sensor.title')}
       backButton="back"
       footer={
         <>
-          {connectionStatus === 'connected' && (
+          {isConnected && (
             <Button
               label={t('measure.title')}
               icon="heart-pulse"
               onPress={() => navigation.replace('Measure')}
             />
           )}
-          {(isPaired || connectionStatus === 'failed') && (
+          {isPairing && (
             <Button
-              label={t(isPaired ? 'sensor.forget' : 'sensor.searchAgain')}
+              label={t('common.cancel')}
               variant="secondary"
-              onPress={connection.forgetStrap}
+              onPress={connection.startSearch}
             />
           )}
         </>
       }>
-      {isSearching ? <StrapSearch /> : <StrapStatusCard status={strapStatus} />}
-      {isPaired && <PairedStrapCard />}
+      {status === 'scanning' ? (
+        <StrapSearch />
+      ) : (
+        <>
+          <StrapStatusCard status={status} />
+          {pairedStrap && !isPairing && <PairedStrapCard strap={pairedStrap} />}
+        </>
+      )}
     </ScreenLayout>
   );
 }

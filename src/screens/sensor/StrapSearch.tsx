@@ -1,9 +1,12 @@
+import {useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/controls/Button';
 import {ListRow} from '../../components/controls/ListRow';
+import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
 import {StrapStatusCard} from '../../components/strap/StrapStatusCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
+import {isPolarChestStrap, type Strap} from '../../domain/strap/Strap';
 import {joinDetails} from '../../i18n/textFormat';
 import {useStrapScan} from './useStrapScan';
 
@@ -24,6 +27,16 @@ export function StrapSearch() {
   const {t} = useLocale();
   const connection = useStrapConnection();
   const {status, straps, restartScan} = useStrapScan();
+  const [unconfirmedStrap, setUnconfirmedStrap] = useState<Strap | null>(null);
+
+  function selectStrap(strap: Strap) {
+    if (isPolarChestStrap(strap)) {
+      connection.pairStrap(strap);
+    } else {
+      setUnconfirmedStrap(strap);
+    }
+  }
+
   return (
     <>
       <StrapStatusCard status={status} />
@@ -48,9 +61,18 @@ export function StrapSearch() {
             t(`sensor.signal.${rssiLevel}`),
             t(`sensor.battery.${getBatteryKey(isBatteryOk)}`),
           )}
-          onPress={() => connection.pairStrap({id, name})}
+          onPress={() => selectStrap({id, name})}
         />
       ))}
+      {unconfirmedStrap && (
+        <ConfirmDialog
+          title={t('sensor.chestStrap.title')}
+          message={t('sensor.chestStrap.message')}
+          confirmLabel={t('sensor.chestStrap.confirm')}
+          onConfirm={() => connection.pairStrap(unconfirmedStrap)}
+          onCancel={() => setUnconfirmedStrap(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,13 +1,13 @@
 import {useEffect, useState} from 'react';
-import {useServices} from '../../contexts/ServicesContext';
+import {useStrapConnection} from '../../contexts/StrapContext';
 import {useAppStateChange} from '../../hooks/useAppStateChange';
 import {useObservableState} from '../../hooks/useObservableState';
 import {StrapScanner} from '../../tasks/strap/StrapScanner';
 
 /** Scans while mounted and in the foreground. Bluetooth must be powered on. */
 export function useStrapScan() {
-  const {strapSource} = useServices();
-  const [scanner] = useState(() => new StrapScanner(strapSource));
+  const {scanLimiter} = useStrapConnection();
+  const [scanner] = useState(() => new StrapScanner(scanLimiter));
   const [isInForeground, setIsInForeground] = useState(true);
 
   useAppStateChange({

@@ -3,9 +3,8 @@ import {LinkButton} from '../../components/controls/LinkButton';
 import {CoherencePanel} from '../../components/session/CoherencePanel';
 import {SessionPlayer} from '../../components/session/SessionPlayer';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useSettings} from '../../contexts/SettingsContext';
-import {useStrapConnection} from '../../contexts/StrapContext';
 import {useBreathingSession} from '../../hooks/useBreathingSession';
+import {usePairedStrap, useStrap} from '../../hooks/useStrap';
 import type {StackScreenProps} from '../../navigation/routes';
 
 export function SessionPlayerScreen({
@@ -13,12 +12,10 @@ export function SessionPlayerScreen({
   route,
 }: StackScreenProps<'SessionPlayer'>) {
   const {t} = useLocale();
-  const {pairedSensorId} = useSettings().settings;
-  const connection = useStrapConnection();
+  const pairedStrap = usePairedStrap();
+  const {isConnected} = useStrap();
   // While `isStrapUsed` is false, the session makes no Bluetooth or permission call.
-  const [isStrapUsed, setIsStrapUsed] = useState(
-    connection.getState().status === 'connected',
-  );
+  const [isStrapUsed, setIsStrapUsed] = useState(isConnected);
   const session = useBreathingSession(route.params.plan, {isStrapUsed});
 
   return (
@@ -27,7 +24,7 @@ export function SessionPlayerScreen({
 
       onSaved={sessionId => navigation.replace('SessionSummary', {sessionId})}>
       {isStrapUsed && <CoherencePanel swingTracker={session.swingTracker} />}
-      {!isStrapUsed && pairedSensorId !== null && (
+      {!isStrapUsed && pairedStrap && (
         <LinkButton
           icon="bluetooth"
           label={t('player.connectStrap')}

@@ -6,6 +6,7 @@ import {ReadingLengthPicker} from '../../components/controls/ReadingLengthPicker
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
+import {usePairedStrap} from '../../hooks/useStrap';
 import type {TabScreenProps} from '../../navigation/routes';
 import {AppearanceSettings} from './AppearanceSettings';
 import {DeleteAllDataDialog} from './DeleteAllDataDialog';
@@ -16,7 +17,8 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
   const {t} = useLocale();
   const {settings, updateSettings} = useSettings();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-  const strapName = settings.pairedStrapName ?? t('sensor.unnamedStrap');
+  const pairedStrap = usePairedStrap();
+  const strapName = pairedStrap?.name ?? t('sensor.unnamedStrap');
   return (
     <ScreenLayout title={t('tabs.Settings')}>
       <AppearanceSettings />
@@ -30,9 +32,7 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
       <ListRow
         icon="bluetooth"
         title={t('sensor.title')}
-        subtitle={
-          settings.pairedSensorId === null ? t('settings.noStrap') : strapName
-        }
+        subtitle={pairedStrap ? strapName : t('settings.noStrap')}
         onPress={() => navigation.navigate('Sensor')}
       />
       <ListRow

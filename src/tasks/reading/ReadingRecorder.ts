@@ -5,7 +5,7 @@ import {getMsUntilCountdownTick, toCountdownSec} from '../../utils/countdown';
 import {ObservableState} from '../../utils/ObservableState';
 
 const SETTLING_MS = 10_000;
-const START_TIMEOUT_MS = 30_000;
+const START_TIMEOUT_MS = 120_000;
 const RECONNECT_TIMEOUT_MS = 10_000;
 const MAX_TOTAL_GAP_MS = 30_000;
 const MIN_SHORTENED_MS = 60_000;
@@ -26,7 +26,7 @@ export type ActiveReadingState = Pick<Reading, 'rrRaw' | 'gapIndexes'> & {
 };
 
 export type ReadingFailureReason =
-  'noSignal' | 'signalLost' | 'unusableSignal' | 'backgrounded';
+  'startTimeout' | 'signalLost' | 'unusableSignal' | 'backgrounded';
 
 /** A terminal state. 'interrupted' holds a shortened reading. */
 export type ReadingOutcome =
@@ -49,7 +49,6 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
   /** Recording time up to `lastBeatAtMs`. */
   private recordedMs = 0;
   private totalGapMs = 0;
-  private hasConnected = false;
   private timer?: ReturnType<typeof setTimeout>;
 
   // Values of `getNowMs()`.
@@ -70,25 +69,17 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
     this.lengthMs = options.lengthSec * 1000;
   }
 
-  startReading(): void {
+  /** Starts the timeout for the first RR interval. A later call restarts it. */
+  startReading = (): void => {
     this.startDeadlineMs = getNowMs() + START_TIMEOUT_MS;
     this.processEvent();
-  }
-
-  /** The start timeout restarts at the first connection only. */
-  handleConnect(): void {
-    this.processEvent(nowMs => {
-      if (!this.hasConnected) {
-        this.hasConnected = true;
-        this.startDeadlineMs = nowMs + START_TIMEOUT_MS;
-      }
-    });
-  }
+  };
 
   handleRrIntervals = (rrIntervalsMs: readonly number[]): void => {
     this.processEvent(nowMs => {
       if (this.stage === 'waiting') {
-        this.startSettling(nowMs);
+        this.stage = 'settling';
+        this.settlingEndMs = nowMs + SETTLING_MS;
       } else if (this.stage !== 'settling') {
         this.recordBeats(rrIntervalsMs, nowMs);
       }
@@ -113,7 +104,12 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
     });
   };
 
+  /** A waiting reading has no timeout until the next `startReading`. */
   handleBackground = (): void => {
+    if (this.stage === 'waiting') {
+      clearTimeout(this.timer);
+      return;
+    }
     this.processEvent(() =>
       this.setState({status: 'failed', reason: 'backgrounded'}),
     );
@@ -171,17 +167,8 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
         this.lastBeatAtMs = this.settlingEndMs;
         this.startedAtEpochMs = Date.now();
       } else {
-        this.setState({status: 'failed', reason: 'noSignal'});
+        this.setState({status: 'failed', reason: 'startTimeout'});
       }
-    }
-  }
-
-  // Fails at once when settling could not end before the start deadline.
-  private startSettling(nowMs: number): void {
-    this.stage = 'settling';
-    this.settlingEndMs = nowMs + SETTLING_MS;
-    if (this.settlingEndMs > this.startDeadlineMs) {
-      this.setState({status: 'failed', reason: 'noSignal'});
     }
   }
 
@@ -230,6 +217,7 @@ export class ReadingRecorder extends ObservableState<ReadingRecorderState> {
       gapIndexes: this.gapIndexes,
       shortened: status === 'interrupted',
       recordedMs,
+      totalGapMs: this.totalGapMs,
     });
     this.setState(
       reading

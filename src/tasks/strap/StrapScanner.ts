@@ -1,15 +1,15 @@
 import {getRssiLevel, type RssiLevel} from '../../domain/strap/getRssiLevel';
+import type {Strap} from '../../domain/strap/Strap';
 import type {
   ScanFailureReason,
-  Strap,
   StrapAdvertisement,
-  StrapSource,
 } from '../../services/StrapSource';
 import type {Unsubscribe} from '../../utils/Emitter';
 import {ObservableState} from '../../utils/ObservableState';
+import type {ScanLimiter} from './ScanLimiter';
 
 const NONE_FOUND_TIMEOUT_MS = 20_000;
-// Android refuses a sixth scan within 30 s; the delays add up to more than that.
+const ADVERTISEMENT_TIMEOUT_MS = 10_000;
 const RETRY_DELAYS_MS = [2000, 10_000, 20_000];
 const UNKNOWN_RSSI_DBM = -127;
 
@@ -29,7 +29,12 @@ export class StrapScanner extends ObservableState<ScanState> {
   private cancelScan: Unsubscribe | null = null;
   private timer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly source: StrapSource) {
+  private readonly expiryTimers = new Map<
+    string,
+    ReturnType<typeof setTimeout>
+  >();
+
+  constructor(private readonly scanLimiter: ScanLimiter) {
     super({status: 'scanning', straps: []});
   }
 
@@ -40,20 +45,25 @@ export class StrapScanner extends ObservableState<ScanState> {
 
   stopScan = (): void => {
     clearTimeout(this.timer);
+    this.expiryTimers.forEach(timer => clearTimeout(timer));
     this.cancelScan?.();
     this.cancelScan = null;
   };
 
   private startAttempt(attemptIndex: number): void {
     this.stopScan();
-    this.timer = setTimeout(
-      () => this.finishScan('noneFound'),
-      NONE_FOUND_TIMEOUT_MS,
-    );
-    this.cancelScan = this.source.startScan({
+    this.startNoneFoundTimer(this.scanLimiter.getDelayMs());
+    this.cancelScan = this.scanLimiter.startScan({
       onAdvertisement: advertisement => this.handleAdvertisement(advertisement),
       onFailure: reason => this.handleFailure(reason, attemptIndex),
     });
+  }
+
+  private startNoneFoundTimer(scanDelayMs = 0): void {
+    this.timer = setTimeout(
+      () => this.finishScan('noneFound'),
+      scanDelayMs + NONE_FOUND_TIMEOUT_MS,
+    );
   }
 
   private handleAdvertisement({
@@ -63,6 +73,12 @@ export class StrapScanner extends ObservableState<ScanState> {
     isBatteryOk,
   }: StrapAdvertisement): void {
     clearTimeout(this.timer);
+    clearTimeout(this.expiryTimers.get(id));
+    this.expiryTimers.set(
+      id,
+      setTimeout(() => this.removeStrap(id), ADVERTISEMENT_TIMEOUT_MS),
+    );
+
     const {straps} = this.getState();
     const knownStrap = straps.find(strap => strap.id === id);
     const currentRssiDbm =
@@ -75,6 +91,9 @@ export class StrapScanner extends ObservableState<ScanState> {
       firstRssiDbm: knownStrap?.firstRssiDbm ?? currentRssiDbm,
       rssiLevel: getRssiLevel(currentRssiDbm),
     };
+    if (JSON.stringify(updatedStrap) === JSON.stringify(knownStrap)) {
+      return;
+    }
     const nextStraps = knownStrap
       ? straps.map(strap => (strap === knownStrap ? updatedStrap : strap))
       : [...straps, updatedStrap].sort(
@@ -83,9 +102,17 @@ export class StrapScanner extends ObservableState<ScanState> {
     this.setState({status: 'scanning', straps: nextStraps});
   }
 
+  private removeStrap(id: string): void {
+    const straps = this.getState().straps.filter(strap => strap.id !== id);
+    this.setState({status: 'scanning', straps});
+    if (straps.length === 0) {
+      this.startNoneFoundTimer();
+    }
+  }
+
   private handleFailure(reason: ScanFailureReason, attemptIndex: number): void {
     if (reason === 'scanFailed' && attemptIndex < RETRY_DELAYS_MS.length) {
-      this.stopScan();
+      this.finishScan('scanning');
       this.timer = setTimeout(
         () => this.startAttempt(attemptIndex + 1),
         RETRY_DELAYS_MS[attemptIndex],

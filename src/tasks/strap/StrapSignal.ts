@@ -52,6 +52,12 @@ export class StrapSignal extends ObservableState<StrapSignalState> {
     this.endSignal('pending');
   }
 
+  /** Like `handleDisconnect`, without a loss event. */
+  resetSignal(): void {
+    clearTimeout(this.rrTimer);
+    this.setState({status: 'pending'});
+  }
+
   private restartRrTimer(): void {
     clearTimeout(this.rrTimer);
     this.rrTimer = setTimeout(() => this.endSignal('timedOut'), RR_TIMEOUT_MS);

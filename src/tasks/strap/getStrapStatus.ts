@@ -8,6 +8,7 @@ export type StrapStatus =
   | 'permissionDenied'
   | 'poweredOff'
   | 'disconnected'
+  | 'scanning'
   | 'connecting'
   | 'connectionFailed'
   | 'pairingRemoved'
@@ -31,6 +32,8 @@ export function getStrapStatus(
     return bluetoothStatus;
   }
   switch (connection.status) {
+    case 'searching':
+      return 'scanning';
     case 'connected':
       return CONNECTED_STATUSES[signalStatus];
     case 'failed':

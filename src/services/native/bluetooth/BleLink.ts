@@ -3,7 +3,11 @@ import {
   type BleManager,
   type Subscription,
 } from 'react-native-ble-plx';
-import type {ConnectionListener, DisconnectReason} from '../../StrapSource';
+import {
+  type ConnectionListener,
+  type DisconnectReason,
+  PAIRING_TIMEOUT_MS,
+} from '../../StrapSource';
 import {
   BATTERY_LEVEL_UUID,
   BATTERY_SERVICE_UUID,
@@ -43,11 +47,8 @@ export class BleLink {
 
   /** Waits for `previousTeardown`, whose native cancel would abort this attempt. */
   openLink(previousTeardown: Promise<void>): void {
-    // The native timeout covers neither discovery nor a call that never settles.
-    this.deadlineTimer = setTimeout(
-      () => this.reportDisconnect('connectionFailed'),
-      this.options.timeoutMs,
-    );
+    // The native timeout does not cover a call that never settles.
+    this.restartDeadline(this.options.timeoutMs);
     previousTeardown
       .then(() => this.establishLink())
       .catch(error => this.reportDisconnect(getFailureReason(error)));
@@ -83,6 +84,7 @@ export class BleLink {
         this.reportDisconnect('linkLost'),
       ),
     );
+    this.restartDeadline(PAIRING_TIMEOUT_MS);
     await manager.discoverAllServicesAndCharacteristicsForDevice(strapId);
     if (this.isClosed) {
       return;
@@ -93,6 +95,14 @@ export class BleLink {
     // The battery level is optional: after a failed read it stays unknown.
     this.readBatteryLevel().catch(() => {});
     listener.onConnect();
+  }
+
+  private restartDeadline(timeoutMs: number): void {
+    clearTimeout(this.deadlineTimer);
+    this.deadlineTimer = setTimeout(
+      () => this.reportDisconnect('connectionFailed'),
+      timeoutMs,
+    );
   }
 
   private monitorHeartRate(): void {

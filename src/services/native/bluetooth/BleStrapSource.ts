@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   type BleError,
   BleErrorCode,
@@ -43,6 +44,8 @@ function toAdvertisement(device: Device): StrapAdvertisement {
 }
 
 export class BleStrapSource implements StrapSource {
+  // Android assumes a public address for an unscanned device; an H10's can be random.
+  readonly requiresInitialScan = Platform.OS === 'android';
   private manager: BleManager | null = null;
   private link: BleLink | null = null;
   private scanListener: ScanListener | null = null;
