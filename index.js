@@ -5,6 +5,9 @@ import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {App} from './src/App';
 import {createNativeServices} from './src/services/native/createNativeServices';
+import {refreshTimeZoneOnForeground} from './src/services/native/refreshTimeZoneOnForeground';
+
+refreshTimeZoneOnForeground();
 
 const services = createNativeServices();
 
