@@ -31,10 +31,6 @@ const PDF_PAGE_OPTIONS = {
   bgColor: '#FFFFFF',
 };
 
-// The Android converter writes its options to logcat, which truncates an entry
-// at about 4 kB. Leading whitespace keeps the report's content out of the log.
-const LOGCAT_PADDING = ' '.repeat(4096);
-
 // The native converters support one call at a time.
 const pdfQueue = new SerialQueue();
 
@@ -56,7 +52,7 @@ async function convertToPdf(fileName: string, html: string): Promise<string> {
   const {filePath} = await generatePDF({
     ...PDF_PAGE_OPTIONS,
     fileName: CONVERTER_FILE_PREFIX,
-    html: LOGCAT_PADDING + html,
+    html,
   });
   await moveFile(filePath, path);
   return path;
