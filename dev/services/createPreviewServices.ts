@@ -31,6 +31,7 @@ export function createPreviewServices(
     systemSettings: {
       getLocales: () => [...navigator.languages],
       setColorScheme: createCallLogger('setColorScheme'),
+      canOpenSettings: () => true,
       openSettings: createCallLogger('openSettings'),
     },
     strapSource,

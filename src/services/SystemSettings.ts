@@ -8,6 +8,8 @@ export interface SystemSettings {
   getLocales(): string[];
   /** Applies `theme` to native views, such as the keyboard and pickers. */
   setColorScheme(theme: ThemePreference): void;
-  /** Opens `page`, or the 'app' page when the platform has no URL for `page`. */
+  /** Returns whether the platform has a public link to `page`. */
+  canOpenSettings(page: SystemSettingsPage): boolean;
+  /** `canOpenSettings(page)` must be true. */
   openSettings(page: SystemSettingsPage): Promise<void>;
 }

@@ -97,6 +97,7 @@ export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
     systemSettings: {
       getLocales: jest.fn(() => ['en-US']),
       setColorScheme: jest.fn(),
+      canOpenSettings: jest.fn(() => true),
       openSettings: jest.fn(async () => {}),
     },
     strapSource: new FakeStrapSource(scenario),

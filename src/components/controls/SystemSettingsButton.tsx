@@ -9,6 +9,9 @@ export function SystemSettingsButton({page}: {page: SystemSettingsPage}) {
   const {t} = useLocale();
   const {systemSettings} = useServices();
   const openAction = useAsyncAction(() => systemSettings.openSettings(page));
+  if (!systemSettings.canOpenSettings(page)) {
+    return null;
+  }
   return (
     <>
       <Button

@@ -18,9 +18,13 @@ export const nativeSystemSettings: SystemSettings = {
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
   },
 
+  canOpenSettings(page) {
+    return Platform.OS === 'android' || !(page in ANDROID_INTENT_ACTIONS);
+  },
+
   openSettings(page) {
     const intentAction = ANDROID_INTENT_ACTIONS[page];
-    if (Platform.OS === 'android' && intentAction) {
+    if (intentAction) {
       return Linking.sendIntent(intentAction);
     }
     return openSettings(

@@ -35,7 +35,7 @@ it.each([
 it.each([
   ['android', 'app', 'application'],
   ['android', 'notifications', 'notifications'],
-  ['ios', 'bluetooth', 'application'],
+  ['ios', 'app', 'application'],
 ])(
   'on %s opens the page %s as %s settings',
   async (platform, page, expectedType) => {
@@ -45,3 +45,14 @@ it.each([
     expect(openSettings).toHaveBeenCalledWith(expectedType);
   },
 );
+
+it.each([
+  ['android', 'bluetooth', true],
+  ['ios', 'bluetooth', false],
+  ['ios', 'app', true],
+  ['ios', 'notifications', true],
+])('on %s reports a link to the page %s: %s', (platform, page, expected) => {
+  setPlatform(platform);
+
+  expect(nativeSystemSettings.canOpenSettings(page)).toBe(expected);
+});
