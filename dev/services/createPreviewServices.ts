@@ -30,6 +30,10 @@ export function createPreviewServices(
     keyValueStore: createAsyncStorage('lullbeat'),
     systemSettings: {
       getLocales: () => [...navigator.languages],
+      uses24HourClock: () =>
+        !new Intl.DateTimeFormat(navigator.language, {
+          hour: 'numeric',
+        }).resolvedOptions().hour12,
       setColorScheme: createCallLogger('setColorScheme'),
       canOpenSettings: () => true,
       openSettings: createCallLogger('openSettings'),

@@ -1,5 +1,6 @@
-import {type PropsWithChildren, useMemo} from 'react';
+import {type PropsWithChildren, useMemo, useState} from 'react';
 import {getFormattingLocale} from '../domain/settings/language';
+import {useAppStateChange} from '../hooks/useAppStateChange';
 import {
   createLocalization,
   type Localization,
@@ -18,12 +19,20 @@ export {useLocale};
 export function LocaleProvider({children}: PropsWithChildren) {
   const {systemSettings} = useServices();
   const {language} = useSettings().settings;
+  const [is24Hour, setIs24Hour] = useState(() =>
+    systemSettings.uses24HourClock(),
+  );
+  // Unlike a change of locale, a change of this setting does not restart the app.
+  useAppStateChange({
+    onForeground: () => setIs24Hour(systemSettings.uses24HourClock()),
+  });
   const localization = useMemo(
     () =>
       createLocalization(
         getFormattingLocale(language, systemSettings.getLocales()),
+        {hourCycle: is24Hour ? 'h23' : 'h12'},
       ),
-    [language, systemSettings],
+    [language, is24Hour, systemSettings],
   );
   return <Provider value={localization}>{children}</Provider>;
 }

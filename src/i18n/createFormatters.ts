@@ -4,10 +4,17 @@ import {MISSING_VALUE} from './textFormat';
 
 type FractionDigits = 0 | 1;
 
+/** Replaces Intl's `hour12`, with which Hermes formats 00:30 as 24:30 in en-US. */
+export type HourCycle = 'h12' | 'h23';
+
 export type Formatters = ReturnType<typeof createFormatters>;
 
 /** Constructs each Intl formatter once: construction is slow on Hermes. */
-export function createFormatters(locale: string, t: TFunction) {
+export function createFormatters(
+  locale: string,
+  t: TFunction,
+  hourCycle?: HourCycle,
+) {
   const numberFormats = [0, 1].map(
     digits =>
       new Intl.NumberFormat(locale, {
@@ -32,10 +39,16 @@ export function createFormatters(locale: string, t: TFunction) {
     month: 'short',
     day: 'numeric',
   });
-  const formatTime = createDateFormatter({hour: 'numeric', minute: '2-digit'});
+  const formatTime = createDateFormatter({
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle,
+  });
 
+  // Rounds first: `Intl.NumberFormat` rounds halves to even on Hermes for iOS.
   function formatNumber(value: number, digits: FractionDigits = 0): string {
-    return numberFormats[digits].format(value);
+    const scale = 10 ** digits;
+    return numberFormats[digits].format(Math.round(value * scale) / scale);
   }
 
   // Intl's `signDisplay` option is unavailable on Hermes for iOS.

@@ -1,6 +1,10 @@
 import {createInstance, type TFunction} from 'i18next';
 import type {Language} from '../domain/settings/language';
-import {createFormatters, type Formatters} from './createFormatters';
+import {
+  createFormatters,
+  type Formatters,
+  type HourCycle,
+} from './createFormatters';
 import de from './locales/de.json';
 import en from './locales/en.json';
 import es from './locales/es.json';
@@ -9,6 +13,11 @@ import it from './locales/it.json';
 import pt from './locales/pt.json';
 
 export type Localization = Formatters & {locale: string; t: TFunction};
+
+type DeviceFormats = {
+  /** Defaults to the hour cycle of `locale`. */
+  hourCycle?: HourCycle;
+};
 
 const RESOURCES: Record<Language, {translation: typeof en}> = {
   en: {translation: en},
@@ -20,7 +29,10 @@ const RESOURCES: Record<Language, {translation: typeof en}> = {
 };
 
 /** The language of `locale` selects the translations, and its region the formats. */
-export function createLocalization(locale: string): Localization {
+export function createLocalization(
+  locale: string,
+  {hourCycle}: DeviceFormats = {},
+): Localization {
   const i18n = createInstance();
   i18n.init({
     lng: locale,
@@ -30,5 +42,5 @@ export function createLocalization(locale: string): Localization {
     // React renders strings as text, and the PDF builder escapes its input.
     interpolation: {escapeValue: false},
   });
-  return {locale, t: i18n.t, ...createFormatters(locale, i18n.t)};
+  return {locale, t: i18n.t, ...createFormatters(locale, i18n.t, hourCycle)};
 }

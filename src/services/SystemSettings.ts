@@ -6,6 +6,7 @@ export type SystemSettingsPage =
 export interface SystemSettings {
   /** Returns BCP 47 tags, most preferred first. */
   getLocales(): string[];
+  uses24HourClock(): boolean;
   /** Applies `theme` to native views, such as the keyboard and pickers. */
   setColorScheme(theme: ThemePreference): void;
   /** Returns whether the platform has a public link to `page`. */

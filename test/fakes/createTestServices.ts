@@ -96,6 +96,7 @@ export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
     keyValueStore: createKeyValueStore(),
     systemSettings: {
       getLocales: jest.fn(() => ['en-US']),
+      uses24HourClock: jest.fn(() => false),
       setColorScheme: jest.fn(),
       canOpenSettings: jest.fn(() => true),
       openSettings: jest.fn(async () => {}),

@@ -1,5 +1,5 @@
 import {Appearance, Linking, Platform} from 'react-native';
-import {getLocales} from 'react-native-localize';
+import {getLocales, uses24HourClock} from 'react-native-localize';
 import {openSettings} from 'react-native-permissions';
 import type {SystemSettings, SystemSettingsPage} from '../SystemSettings';
 
@@ -11,8 +11,13 @@ const ANDROID_INTENT_ACTIONS: Partial<Record<SystemSettingsPage, string>> = {
 
 export const nativeSystemSettings: SystemSettings = {
   getLocales() {
-    return getLocales().map(({languageTag}) => languageTag);
+    // react-native-localize reports the region 419 (Latin America) as UN.
+    return getLocales().map(({languageTag}) =>
+      languageTag.replace(/-UN$/, '-419'),
+    );
   },
+
+  uses24HourClock,
 
   setColorScheme(theme) {
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);

@@ -1,34 +1,59 @@
 import {render} from '@testing-library/react-native';
+import {uses24HourClock} from 'react-native-localize';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import {NativeDateTimePicker} from '../../../src/services/native/NativeDateTimePicker';
 
+jest.mock('react-native-localize', () => ({uses24HourClock: jest.fn()}));
 jest.mock('react-native-modal-datetime-picker', () => jest.fn(() => null));
 
-it("maps its props to the library's", () => {
-  const initialDate = new Date();
-  const commonProps = {
-    mode: 'time',
-    locale: 'de-DE',
-    onConfirm: jest.fn(),
-    onCancel: jest.fn(),
-  };
+const INITIAL_DATE = new Date('2027-01-04T07:00');
+const COMMON_PROPS = {
+  mode: 'date',
+  locale: 'de-DE',
+  onConfirm: jest.fn(),
+  onCancel: jest.fn(),
+};
+
+/** Returns the props that the library's component receives. */
+function renderPicker(props) {
   render(
     <NativeDateTimePicker
-      {...commonProps}
-      initialDate={initialDate}
+      {...COMMON_PROPS}
+      initialDate={INITIAL_DATE}
       isDark
       confirmLabel="Fertig"
       cancelLabel="Abbrechen"
+      {...props}
     />,
   );
+  return DateTimePickerModal.mock.lastCall[0];
+}
 
-  expect(DateTimePickerModal.mock.lastCall[0]).toEqual({
-    ...commonProps,
+it("maps its props to the library's", () => {
+  expect(renderPicker()).toMatchObject({
+    ...COMMON_PROPS,
     isVisible: true,
-    date: initialDate,
+    date: INITIAL_DATE,
     isDarkModeEnabled: true,
     themeVariant: 'dark',
     confirmTextIOS: 'Fertig',
     cancelTextIOS: 'Abbrechen',
   });
+});
+
+it('centers the iOS wheels', () => {
+  expect(renderPicker().pickerStyleIOS).toEqual({alignItems: 'center'});
+});
+
+it.each([true, false])(
+  "passes the device's 24-hour setting %s to Android",
+  is24Hour => {
+    uses24HourClock.mockReturnValue(is24Hour);
+
+    expect(renderPicker({mode: 'time'}).is24Hour).toBe(is24Hour);
+  },
+);
+
+it("leaves the iOS time wheels in the device's locale", () => {
+  expect(renderPicker({mode: 'time'}).locale).toBeUndefined();
 });

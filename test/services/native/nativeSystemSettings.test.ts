@@ -1,15 +1,27 @@
 import {Appearance, Linking} from 'react-native';
+import {getLocales} from 'react-native-localize';
 import {openSettings} from 'react-native-permissions';
 import {nativeSystemSettings} from '../../../src/services/native/nativeSystemSettings';
 import {setPlatform} from './setPlatform';
 
 jest.mock('react-native-localize', () => ({
-  getLocales: () => [{languageTag: 'de-CH'}, {languageTag: 'en-GB'}],
+  getLocales: jest.fn(() => [{languageTag: 'de-CH'}, {languageTag: 'en-GB'}]),
+  uses24HourClock: () => true,
 }));
 jest.mock('react-native-permissions', () => ({openSettings: jest.fn()}));
 
 it('returns the language tags in order of preference', () => {
   expect(nativeSystemSettings.getLocales()).toEqual(['de-CH', 'en-GB']);
+});
+
+it('restores the Latin American region', () => {
+  getLocales.mockReturnValueOnce([{languageTag: 'es-UN'}]);
+
+  expect(nativeSystemSettings.getLocales()).toEqual(['es-419']);
+});
+
+it("returns the device's 24-hour setting", () => {
+  expect(nativeSystemSettings.uses24HourClock()).toBe(true);
 });
 
 it.each([
