@@ -9,7 +9,7 @@ export interface ReminderScheduler {
   requestPermission(): Promise<void>;
   /** Resolves to whether notifications are allowed. Never prompts. */
   checkPermission(): Promise<boolean>;
-  /** Schedules one notification per timestamp; each must be in the future. */
+  /** Replaces all reminders with one per timestamp; each must be in the future. */
   scheduleReminders(
     timestampsMs: readonly number[],
     content: ReminderContent,

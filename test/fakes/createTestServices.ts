@@ -57,12 +57,10 @@ function createReminderSchedulerSpy() {
     requestPermission: jest.fn(async () => {}),
     checkPermission: jest.fn(async () => true),
     async scheduleReminders(timestampsMs, content) {
-      this.reminders.push(
-        ...timestampsMs.map(timestampMs => ({
-          date: new Date(timestampMs),
-          ...content,
-        })),
-      );
+      this.reminders = timestampsMs.map(timestampMs => ({
+        date: new Date(timestampMs),
+        ...content,
+      }));
     },
     async cancelReminders() {
       this.reminders = [];

@@ -7,6 +7,22 @@ import type {ReminderScheduler} from '../ReminderScheduler';
 
 const CHANNEL_ID = 'daily-reminder';
 
+function getReminderId(timestampMs: number): string {
+  return `reminder-${timestampMs}`;
+}
+
+// On Android, notifee resolves a cancellation before it deletes the rows, and can
+// thus delete a reminder scheduled afterwards. So only obsolete IDs are cancelled.
+async function cancelRemindersExcept(
+  retainedIds: readonly string[],
+): Promise<void> {
+  const scheduledIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(
+    scheduledIds.filter(id => !retainedIds.includes(id)),
+  );
+  await notifee.cancelDisplayedNotifications();
+}
+
 /** Must be called at startup: notifee requires its background handler then. */
 export function createNativeReminderScheduler(): ReminderScheduler {
   // A tap opens the app through `pressAction`, so no event needs handling.
@@ -23,15 +39,17 @@ export function createNativeReminderScheduler(): ReminderScheduler {
     },
 
     async scheduleReminders(timestampsMs, {title, body, channelName}) {
+      await cancelRemindersExcept(timestampsMs.map(getReminderId));
       await notifee.createChannel({
         id: CHANNEL_ID,
         name: channelName,
         sound: 'default',
       });
+      // A retained ID is overwritten, so that its text follows the language.
       for (const timestamp of timestampsMs) {
         await notifee.createTriggerNotification(
           {
-            id: `reminder-${timestamp}`,
+            id: getReminderId(timestamp),
             title,
             body,
             android: {
@@ -52,7 +70,7 @@ export function createNativeReminderScheduler(): ReminderScheduler {
     },
 
     cancelReminders() {
-      return notifee.cancelAllNotifications();
+      return cancelRemindersExcept([]);
     },
   };
 }

@@ -38,11 +38,12 @@ export class DailyReminder extends ObservableState<ReminderStatus> {
     reminderTime: string | null,
     content: ReminderContent,
   ): Promise<ReminderStatus> {
-    await this.scheduler.cancelReminders();
     if (reminderTime === null) {
+      await this.scheduler.cancelReminders();
       return 'upToDate';
     }
     if (!(await this.scheduler.checkPermission())) {
+      await this.scheduler.cancelReminders();
       return 'permissionDenied';
     }
     await this.scheduler.scheduleReminders(

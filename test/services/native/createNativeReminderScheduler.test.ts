@@ -10,7 +10,9 @@ jest.mock('@notifee/react-native', () => ({
   getNotificationSettings: jest.fn(),
   createChannel: jest.fn(),
   createTriggerNotification: jest.fn(),
-  cancelAllNotifications: jest.fn(),
+  getTriggerNotificationIds: async () => ['reminder-500', 'reminder-1000'],
+  cancelTriggerNotifications: jest.fn(),
+  cancelDisplayedNotifications: jest.fn(),
 }));
 
 const CONTENT = {title: 'Title', body: 'Body', channelName: 'Channel'};
@@ -71,8 +73,35 @@ it('passes the channel, icon and press action', async () => {
   });
 });
 
-it('cancels pending and displayed notifications', async () => {
+it('cancels only the obsolete IDs on renewal', async () => {
+  await scheduler.scheduleReminders([1000, 2000], CONTENT);
+
+  expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([
+    [['reminder-500']],
+  ]);
+});
+
+it('overwrites the text of a retained reminder', async () => {
+  await scheduler.scheduleReminders([1000], CONTENT);
+
+  expect(notifee.createTriggerNotification.mock.lastCall[0]).toMatchObject({
+    id: 'reminder-1000',
+    title: 'Title',
+    body: 'Body',
+  });
+});
+
+it('cancels every pending reminder by ID', async () => {
   await scheduler.cancelReminders();
 
-  expect(notifee.cancelAllNotifications).toHaveBeenCalledWith();
+  expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith([
+    'reminder-500',
+    'reminder-1000',
+  ]);
+});
+
+it('dismisses displayed reminders', async () => {
+  await scheduler.cancelReminders();
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
 });
