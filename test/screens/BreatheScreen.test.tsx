@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceSeconds} from '../support/clock';
+import {screen} from '@testing-library/react-native';
 import {relaunchApp, renderApp} from '../support/renderApp';
+import {emitSliderEvents, performSliderAction} from '../support/sliderActions';
 import {openTab, pressButton, pressControl} from '../support/userActions';
 import {InjectedError} from '../support/InjectedError';
 
@@ -57,12 +57,12 @@ it.each([
 it('writes the duration once per slider drag', async () => {
   const {services} = await openBreathe();
   services.keyValueStore.setItem.mockClear();
-  const slider = screen.getByLabelText('Duration');
-
-  fireEvent(slider, 'slidingStart', 5);
-  fireEvent(slider, 'valueChange', 9);
-  fireEvent(slider, 'slidingComplete', 12);
-  await advanceSeconds(0);
+  await emitSliderEvents(
+    'Duration',
+    ['slidingStart', 5],
+    ['valueChange', 9],
+    ['slidingComplete', 12],
+  );
 
   expect(services.keyValueStore.setItem.mock.calls).toEqual([
     ['settings', '{"noticeAcked":true,"sessionDurationMin":12}'],
@@ -71,10 +71,10 @@ it('writes the duration once per slider drag', async () => {
 
 it('applies a slider adjustment from a screen reader', async () => {
   await openBreathe();
-  fireEvent(screen.getByLabelText('Duration'), 'valueChange', 7);
+  await performSliderAction('Duration', 'increment');
   await pressButton('Start');
 
-  expect(screen.getByText('7:00 left')).toBeOnTheScreen();
+  expect(screen.getByText('6:00 left')).toBeOnTheScreen();
 });
 
 it('offers Retry after a failed settings write', async () => {

@@ -1,9 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {delayWrites, failNextWrite} from '../fakes/createInMemoryDatabase';
-import {advanceSeconds, setAppState, suspendAppUntil} from '../support/clock';
+import {setAppState, suspendAppUntil} from '../support/clock';
 import {InjectedError} from '../support/InjectedError';
 import {listStoredReadings} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {emitSliderEvents} from '../support/sliderActions';
 import {
   dismissDialog,
   openTab,
@@ -41,8 +42,7 @@ it('applies the dark theme', async () => {
 
 it('plays a sample tone at the new volume', async () => {
   const {tonePlayer} = await openSettings();
-  fireEvent(screen.getByLabelText('Tone volume'), 'slidingComplete', 25);
-  await advanceSeconds(0);
+  await emitSliderEvents('Tone volume', ['slidingComplete', 25]);
 
   expect(tonePlayer.playbacks).toEqual([{cue: 'inhale', volume: 0.25}]);
 });

@@ -10,6 +10,7 @@ export function ToneVolumeSetting() {
   const {t, formatPercent} = useLocale();
   const {tonePlayer} = useServices();
   const {settings, updateSettings} = useSettings();
+  const storedPercent = Math.round(settings.toneVolume * 100);
 
   function changeVolume(volumePercent: number) {
     const toneVolume = volumePercent / 100;
@@ -21,7 +22,8 @@ export function ToneVolumeSetting() {
     <Card>
       <AppSlider
         label={t('settings.toneVolume')}
-        value={Math.round(settings.toneVolume * 100)}
+        value={storedPercent}
+        valueText={formatPercent(storedPercent)}
         minimumValue={0}
         maximumValue={100}
         step={5}
