@@ -15,3 +15,6 @@ gem 'logger'
 gem 'benchmark'
 gem 'mutex_m'
 gem 'nkf'
+
+# CocoaPods' resolver requires tsort, which is not a default gem from Ruby 4.1 on.
+gem 'tsort'

@@ -77,7 +77,7 @@ describe('permissions', () => {
   });
 
   it.each(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'])(
-    "replace the library's %s with one up to API 30",
+    "replace RxAndroidBle's %s with one up to API 30",
     name => {
       expect(findPermission(name)).toMatchObject({
         tagName: 'uses-permission-sdk-23',
@@ -132,6 +132,20 @@ it('is portrait only', () => {
   expect(readElements(MANIFEST, 'activity')).toMatchObject([
     {'android:screenOrientation': 'portrait'},
   ]);
+});
+
+describe('a theme change', () => {
+  it('reaches the activity without recreating it', () => {
+    const [activity] = readElements(MANIFEST, 'activity');
+
+    expect(activity['android:configChanges'].split('|')).toContain('uiMode');
+  });
+
+  it('restyles the navigation bar', () => {
+    expect(
+      readText('android/app/src/main/java/com/lullbeat/app/MainActivity.kt'),
+    ).toMatch(/fun onConfigurationChanged[^}]+isAppearanceLightNavigationBars/);
+  });
 });
 
 it('defines every referenced resource', () => {
@@ -198,6 +212,10 @@ describe('build.gradle', () => {
 
   it('has the version of app.json', () => {
     expect(buildScript).toContain(`versionName "${version}"`);
+  });
+
+  it('does not shrink resources, which would remove the tones', () => {
+    expect(buildScript).toContain('shrinkResources false');
   });
 
   it('uses the debug key for the debug build only', () => {

@@ -17,3 +17,13 @@ it("has a CLI that opens Xcode 27's replacement for Simulator.app", () => {
     ),
   ).toContain('DeviceHub.app');
 });
+
+it('gives Gradle enough memory for a release build', () => {
+  expect(readText('android/gradle.properties')).toMatch(
+    /^org\.gradle\.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1536m$/m,
+  );
+});
+
+it('installs tsort for CocoaPods', () => {
+  expect(readText('Gemfile')).toMatch(/^gem 'tsort'$/m);
+});

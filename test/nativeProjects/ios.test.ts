@@ -92,6 +92,10 @@ describe('Info.plist', () => {
     ).toEqual(USAGE_KEYS);
   });
 
+  it('declares that the app uses no non-exempt encryption', () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
   it('registers the icon font', () => {
     expect(infoPlist.UIAppFonts).toEqual(['MaterialDesignIcons.ttf']);
   });

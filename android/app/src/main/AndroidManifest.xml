@@ -12,7 +12,8 @@
     <uses-permission android:name="android.permission.BLUETOOTH_CONNECT" />
 
     <!-- Bluetooth on Android 11 and older. The location entries replace those
-         of react-native-ble-plx, which have no maxSdkVersion. -->
+         of RxAndroidBle, a dependency of react-native-ble-plx, which have no
+         maxSdkVersion. -->
     <uses-permission
         android:name="android.permission.BLUETOOTH"
         android:maxSdkVersion="30" />
