@@ -1,7 +1,13 @@
 // Builds the release bundle of each platform and compiles it to Hermes bytecode.
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
-import {relative} from 'node:path';
+import {statSync} from 'node:fs';
+import licenses from '../src/assets/licenses.json';
+import {
+  buildBundle,
+  listBundledPackageNames,
+  listBundledPaths,
+  PLATFORMS,
+} from './metroBundle';
 
 const MAX_BYTECODE_MB = 4.5;
 const TOOLING_PATH_PATTERN =
@@ -13,20 +19,6 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 function buildBytecode(platform: string): void {
-  execFileSync(
-    process.execPath,
-    [
-      'node_modules/react-native/cli.js',
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--minify=false',
-      '--entry-file=index.js',
-      `--bundle-output=build/${platform}.js`,
-      `--sourcemap-output=build/${platform}.js.map`,
-    ],
-    {stdio: 'inherit'},
-  );
   execFileSync(
     `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
     [
@@ -44,12 +36,9 @@ function buildBytecode(platform: string): void {
 }
 
 function verifyBundle(platform: string): void {
-  const sourceMap: {sources: string[]} = JSON.parse(
-    readFileSync(`build/${platform}.js.map`, 'utf8'),
+  const toolingPaths = listBundledPaths(platform).filter(path =>
+    TOOLING_PATH_PATTERN.test(path),
   );
-  const toolingPaths = sourceMap.sources
-    .map(path => relative('.', path))
-    .filter(path => TOOLING_PATH_PATTERN.test(path));
   if (toolingPaths.length > 0) {
     throw new Error(
       `The ${platform} bundle contains development modules: ${toolingPaths.join(', ')}`,
@@ -65,8 +54,23 @@ function verifyBundle(platform: string): void {
   }
 }
 
-mkdirSync('build', {recursive: true});
-for (const platform of ['android', 'ios']) {
+function verifyLicenses(platform: string): void {
+  const listedNames = licenses.flatMap(({libraries}) =>
+    libraries.map(({name}) => name),
+  );
+  const missingNames = listBundledPackageNames(platform).filter(
+    name => !listedNames.includes(name),
+  );
+  if (missingNames.length > 0) {
+    throw new Error(
+      `licenses.json lacks ${missingNames.join(', ')}; run npm run generate:licenses`,
+    );
+  }
+}
+
+for (const platform of PLATFORMS) {
+  buildBundle(platform);
   buildBytecode(platform);
   verifyBundle(platform);
+  verifyLicenses(platform);
 }
