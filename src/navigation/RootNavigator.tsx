@@ -10,6 +10,7 @@ import {AnnotationErrorDialog} from '../components/records/AnnotationError';
 import {useDraftEditor} from '../contexts/EditorContext';
 import {useSettings} from '../contexts/SettingsContext';
 import {useTheme} from '../contexts/ThemeContext';
+import {AboutScreen} from '../screens/about/AboutScreen';
 import {CoherenceLiveScreen} from '../screens/coherenceLive/CoherenceLiveScreen';
 import {ExportScreen} from '../screens/export/ExportScreen';
 import {HistoryScreen} from '../screens/history/HistoryScreen';
@@ -22,7 +23,6 @@ import {ResultScreen} from '../screens/result/ResultScreen';
 import {SensorScreen} from '../screens/sensor/SensorScreen';
 import {SessionPlayerScreen} from '../screens/session/SessionPlayerScreen';
 import {SessionSummaryScreen} from '../screens/session/SessionSummaryScreen';
-import {WellnessNoticeScreen} from '../screens/settings/WellnessNoticeScreen';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -76,7 +76,7 @@ export function RootNavigator() {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="WellnessNotice" component={WellnessNoticeScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -34,7 +34,7 @@ export type RootStackParamList = {
   History: undefined;
   RecordDetail: RecordReference;
   Export: undefined;
-  WellnessNotice: undefined;
+  About: undefined;
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> =

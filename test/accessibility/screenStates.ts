@@ -52,6 +52,6 @@ export const SCREEN_STATES = {
   'Session detail': () => navigateToScreen('Home', 'History', /^Box/),
   Export: () => navigateToScreen('Settings', /^Export/),
   Settings: () => navigateToScreen('Settings'),
-  'Wellness notice': () => navigateToScreen('Settings', 'Wellness notice'),
+  About: () => navigateToScreen('Settings', /^About/),
   'Delete all data': () => navigateToScreen('Settings', 'Delete all data'),
 };

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {version} from '../../../app.json';
 import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/controls/ListRow';
 import {ReadingLengthPicker} from '../../components/controls/ReadingLengthPicker';
@@ -43,8 +42,9 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
       />
       <ListRow
         icon="information-outline"
-        title={t('settings.notice')}
-        onPress={() => navigation.navigate('WellnessNotice')}
+        title={t('about.title')}
+        subtitle={t('about.hint')}
+        onPress={() => navigation.navigate('About')}
       />
       <ListRow
         icon="trash-can-outline"
@@ -54,9 +54,6 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
       />
       <AppText variant="label" color="textSecondary" isCentered>
         {t('settings.backupHint')}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {t('settings.version', {version})}
       </AppText>
       {isDeleteDialogOpen && (
         <DeleteAllDataDialog onCancel={() => setIsDeleteDialogOpen(false)} />
