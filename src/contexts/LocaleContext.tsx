@@ -26,13 +26,12 @@ export function LocaleProvider({children}: PropsWithChildren) {
   useAppStateChange({
     onForeground: () => setIs24Hour(systemSettings.uses24HourClock()),
   });
-  const localization = useMemo(
-    () =>
-      createLocalization(
-        getFormattingLocale(language, systemSettings.getLocales()),
-        {hourCycle: is24Hour ? 'h23' : 'h12'},
-      ),
-    [language, is24Hour, systemSettings],
-  );
+  const localization = useMemo(() => {
+    const deviceLocales = systemSettings.getLocales();
+    return createLocalization(getFormattingLocale(language, deviceLocales), {
+      deviceLocale: deviceLocales[0],
+      hourCycle: is24Hour ? 'h23' : 'h12',
+    });
+  }, [language, is24Hour, systemSettings]);
   return <Provider value={localization}>{children}</Provider>;
 }

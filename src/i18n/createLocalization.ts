@@ -12,9 +12,16 @@ import fr from './locales/fr.json';
 import it from './locales/it.json';
 import pt from './locales/pt.json';
 
-export type Localization = Formatters & {locale: string; t: TFunction};
+export type Localization = Formatters & {
+  locale: string;
+  /** The device's first locale, whatever the app's language. */
+  deviceLocale: string;
+  t: TFunction;
+};
 
 type DeviceFormats = {
+  /** Defaults to `locale`. */
+  deviceLocale?: string;
   /** Defaults to the hour cycle of `locale`. */
   hourCycle?: HourCycle;
 };
@@ -31,7 +38,7 @@ const RESOURCES: Record<Language, {translation: typeof en}> = {
 /** The language of `locale` selects the translations, and its region the formats. */
 export function createLocalization(
   locale: string,
-  {hourCycle}: DeviceFormats = {},
+  {deviceLocale = locale, hourCycle}: DeviceFormats = {},
 ): Localization {
   const i18n = createInstance();
   i18n.init({
@@ -42,5 +49,10 @@ export function createLocalization(
     // React renders strings as text, and the PDF builder escapes its input.
     interpolation: {escapeValue: false},
   });
-  return {locale, t: i18n.t, ...createFormatters(locale, i18n.t, hourCycle)};
+  return {
+    locale,
+    deviceLocale,
+    t: i18n.t,
+    ...createFormatters(locale, i18n.t, hourCycle),
+  };
 }

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {parseCsv} from '../support/parseCsv';
-import {relaunchApp, renderApp} from '../support/renderApp';
+import {createTestInstall, launchApp, relaunchApp} from '../support/renderApp';
 import {
   openTab,
   pickDateTime,
@@ -9,8 +9,13 @@ import {
 } from '../support/userActions';
 import {InjectedError} from '../support/InjectedError';
 
-async function openExport(records = {readings: [{}]}) {
-  const {services} = await renderApp(records);
+async function openExport(
+  records = {readings: [{}]},
+  deviceLocales = ['en-US'],
+) {
+  const {services} = await createTestInstall(records);
+  services.systemSettings.getLocales.mockReturnValue(deviceLocales);
+  await launchApp(services);
   await openTab('Settings');
   await pressButton(/^Export/);
   return services;
@@ -34,6 +39,16 @@ it('includes 00:00 on the first date and 23:59 on the last', async () => {
     {Date: '2027-01-01', Time: '00:00:00'},
     {Date: '2027-01-02', Time: '23:59:00'},
   ]);
+});
+
+it("separates an English CSV file as the device's first locale does", async () => {
+  const {fileExporter} = await openExport({readings: [{rmssdMs: 22.5}]}, [
+    'nl-NL',
+    'en-US',
+  ]);
+  await pressButton('Export CSV');
+
+  expect(fileExporter.sharedFiles[0].content).toContain(';Lying;22,5;');
 });
 
 it('moves the end date when the start date passes it', async () => {

@@ -7,10 +7,13 @@ import type {Localization} from '../../i18n/createLocalization';
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa's default pattern does not match a note that contains a line break.
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+// Switzerland and Liechtenstein delimit with ';' even beside a decimal point.
+const SEMICOLON_REGION_PATTERN = /-(CH|LI)\b/;
 
 type Column = [
   header: string,
   getValue: (reading: TaggedReading) => string | number,
+  options?: {isAlwaysQuoted: boolean},
 ];
 
 function createColumns({t}: Localization, decimalSeparator: string): Column[] {
@@ -55,18 +58,31 @@ function createColumns({t}: Localization, decimalSeparator: string): Column[] {
       ({shortened}) => t(shortened ? 'tags.values.yes' : 'tags.values.no'),
     ],
     ...tagColumns,
-    [t('note.label'), ({note}) => note],
+    [t('note.label'), ({note}) => note, {isAlwaysQuoted: true}],
   ];
 }
 
-/** Decimal-comma locales get ';' as the delimiter, as their spreadsheets expect. */
+/** Returns the separators that spreadsheets expect in `locale`. */
+function getSeparators(locale: string) {
+  const hasDecimalComma = new Intl.NumberFormat(locale)
+    .format(1.5)
+    .includes(',');
+  return {
+    decimalSeparator: hasDecimalComma ? ',' : '.',
+    delimiter:
+      hasDecimalComma || SEMICOLON_REGION_PATTERN.test(locale) ? ';' : ',',
+  };
+}
+
+/** The text follows the app's language, and the separators the device's locale. */
 export function buildCsv(
   readings: readonly TaggedReading[],
   localization: Localization,
 ): string {
-  const hasDecimalComma = localization.formatNumber(1.5, 1).includes(',');
-  const columns = createColumns(localization, hasDecimalComma ? ',' : '.');
-  const noteColumnIndex = columns.length - 1;
+  const {decimalSeparator, delimiter} = getSeparators(
+    localization.deviceLocale,
+  );
+  const columns = createColumns(localization, decimalSeparator);
   const table = {
     fields: columns.map(([header]) => header),
     data: readings.map(reading =>
@@ -74,9 +90,9 @@ export function buildCsv(
     ),
   };
   const csv = Papa.unparse(table, {
-    delimiter: hasDecimalComma ? ';' : ',',
+    delimiter,
     newline: '\r\n',
-    quotes: (_value, columnIndex) => columnIndex === noteColumnIndex,
+    quotes: columns.map(([, , options]) => options?.isAlwaysQuoted ?? false),
     escapeFormulae: FORMULA_PATTERN,
   });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;

@@ -7,27 +7,50 @@ import {SPECIAL_NOTES} from '../../support/specialNotes';
 const buildOneRowCsv = (fields, locale = 'en-US') =>
   buildCsv([buildReading({tags: {}, ...fields})], createLocalization(locale));
 
-it('writes a BOM, a header with units and CRLF line ends', () => {
-  expect(
-    buildOneRowCsv({
-      tags: {sleep: '4', alcohol: 'no'},
-      note: 'Rested',
-      readiness: 'green',
-    }),
-  ).toBe(
-    '\uFEFFDate,Time,Time zone,Duration (s),Position,RMSSD (ms),ln RMSSD,SDNN (ms),' +
+const buildLines = fields => buildOneRowCsv(fields).slice(1).split('\r\n');
+
+it('starts with a BOM', () => {
+  expect(buildOneRowCsv()).toMatch(/^\uFEFF/);
+});
+
+it('ends each line with CRLF', () => {
+  expect(buildOneRowCsv()).toMatch(/^.+\r\n.+\r\n$/);
+});
+
+it('writes a header with units', () => {
+  expect(buildLines()[0]).toBe(
+    'Date,Time,Time zone,Duration (s),Position,RMSSD (ms),ln RMSSD,SDNN (ms),' +
       'Minimum heart rate (bpm),Mean heart rate (bpm),Maximum heart rate (bpm),' +
       'Artefacts,Quality score (0–100),Quality,Readiness,Shortened,' +
-      'Sleep (1–5),Alcohol,Training,Stress (1–5),"Note"\r\n' +
-      '2027-01-04,07:00:00,UTC+01:00,60,Lying,50.0,3.91,25.2,57,58.6,60,' +
-      '0,100,Good,Ready,No,4,No,,,"Rested"\r\n',
+      'Sleep (1–5),Alcohol,Training,Stress (1–5),"Note"',
   );
+});
+
+it("writes a reading's values in the order of the header", () => {
+  const [, row] = buildLines({
+    tags: {sleep: '4', alcohol: 'no'},
+    note: 'Rested',
+    readiness: 'green',
+  });
+
+  expect(row).toBe(
+    '2027-01-04,07:00:00,UTC+01:00,60,Lying,50.0,3.91,25.2,57,58.6,60,' +
+      '0,100,Good,Ready,No,4,No,,,"Rested"',
+  );
+});
+
+it('quotes a note of only digits', () => {
+  expect(buildOneRowCsv({note: '007'})).toContain(',"007"');
 });
 
 it.each([
   ['de-DE', ';', '22,5'],
   ['en-US', ',', '22.5'],
   ['es-MX', ',', '22.5'],
+  ['es-419', ',', '22.5'],
+  ['de-CH', ';', '22.5'],
+  ['de-LI', ';', '22.5'],
+  ['fr-CH', ';', '22,5'],
 ])(
   'in %s separates with "%s" and writes an RMSSD of %s',
   (locale, delimiter, expected) => {
