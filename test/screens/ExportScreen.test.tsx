@@ -81,6 +81,20 @@ it('shares a PDF with the captured chart for sessions alone', async () => {
   ]);
 });
 
+it.each([
+  ['RMSSD (ms), mean per day', {readings: [{}]}],
+  ['RMSSD (ms), mean per 2 days', {readings: [{daysAgo: 100}, {}]}],
+  ['Minutes per breathing day', {sessions: [{}]}],
+])('titles the PDF chart "%s"', async (expectedTitle, records) => {
+  const {fileExporter} = await openExport(records);
+  await pressControl('radio', 'PDF');
+  await pressButton('Export PDF');
+
+  expect(fileExporter.sharedFiles[0].content).toContain(
+    `<h2>${expectedTitle}</h2>`,
+  );
+});
+
 it('shows progress while the file is written', async () => {
   const {fileExporter} = await openExport();
   fileExporter.writeTextFile.mockReturnValueOnce(new Promise(() => {}));
@@ -96,6 +110,18 @@ it('offers Retry after a failure', async () => {
   await pressButton('Retry');
 
   expect(fileExporter.sharedFiles).toMatchObject([{mimeType: 'text/csv'}]);
+});
+
+it.each([
+  ['format', () => pressControl('radio', 'PDF')],
+  ['start date', () => pickDateTime(/^From/, '2027-01-01T12:00')],
+])('clears the error when the %s changes', async (_, changeSelection) => {
+  const {fileExporter} = await openExport();
+  fileExporter.writeTextFile.mockRejectedValueOnce(new InjectedError('ENOSPC'));
+  await pressButton('Export CSV');
+  await changeSelection();
+
+  expect(screen.queryByText(/^The export didn’t work/)).toBeNull();
 });
 
 it('keeps the shared file until the next launch', async () => {

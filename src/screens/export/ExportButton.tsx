@@ -1,4 +1,4 @@
-import type {RefObject} from 'react';
+import {type RefObject, useState} from 'react';
 import type {View} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {ErrorNotice} from '../../components/feedback/ErrorNotice';
@@ -12,16 +12,17 @@ import {getChartTitle} from './ReportChartCard';
 
 type Props = {preview: ExportPreview; chartRef: RefObject<View | null>};
 
-export function ExportButton({
-  preview: {format, range, chart, isExportable},
-  chartRef,
-}: Props) {
+export function ExportButton({preview, chartRef}: Props) {
+  const {format, range, chart, isExportable} = preview;
   const localization = useLocale();
   const {t} = localization;
   const {fileExporter} = useServices();
   const store = useRecordStore();
+  // An error is shown only until the format or the range replaces this preview.
+  const [attemptedPreview, setAttemptedPreview] = useState<ExportPreview>();
 
   const exportAction = useAsyncAction(async () => {
+    setAttemptedPreview(preview);
     const request = {store, fileExporter, localization, range};
     if (format === 'csv') {
       await exportCsv(request);
@@ -34,7 +35,7 @@ export function ExportButton({
     }
   });
 
-  if (exportAction.status === 'failed' && isExportable) {
+  if (exportAction.status === 'failed' && preview === attemptedPreview) {
     return (
       <ErrorNotice
         message={t('export.failed')}

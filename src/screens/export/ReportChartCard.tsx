@@ -15,7 +15,10 @@ export function getChartTitle(
     metric === 'rmssd' ? 'export.columns.rmssd' : 'export.dailyMinutes',
   );
   const dayCount = series.daysPerPoint;
-  return dayCount > 1 ? t('export.chartPeriodMean', {title, dayCount}) : title;
+  if (dayCount > 1) {
+    return t('export.chartPeriodMean', {title, dayCount});
+  }
+  return metric === 'rmssd' ? t('export.chartDailyMean', {title}) : title;
 }
 
 type Props = {chart: ReportChart; captureRef: RefObject<View | null>};

@@ -52,22 +52,30 @@ export function createSessionTable(
   sessions: readonly Session[],
   {t, formatBpm, formatMinutes, formatNumber}: Localization,
 ): ReportTable {
-  const createRow = (label: string, group: readonly Session[]) => [
+  const createRow = (
+    label: string,
+    group: readonly Session[],
+    durationMin: number,
+  ) => [
     label,
     formatNumber(group.length),
-    formatMinutes(sum(group.map(({durationSec}) => durationSec)) / 60),
+    formatMinutes(durationMin),
     formatBpm(
       calculateMean(group.flatMap(({meanSwingBpm}) => meanSwingBpm ?? [])),
       1,
     ),
   ];
-  const kinds = [...new Set(sessions.map(getSessionKind))];
-  const rows = kinds.map(kind =>
-    createRow(
-      t(`sessionNames.${kind}`),
-      sessions.filter(session => getSessionKind(session) === kind),
-    ),
-  );
+  const rows: string[][] = [];
+  // The sum of the rounded rows, so that the printed column adds up.
+  let totalMin = 0;
+  for (const kind of new Set(sessions.map(getSessionKind))) {
+    const group = sessions.filter(session => getSessionKind(session) === kind);
+    const durationMin = Math.round(
+      sum(group.map(({durationSec}) => durationSec)) / 60,
+    );
+    rows.push(createRow(t(`sessionNames.${kind}`), group, durationMin));
+    totalMin += durationMin;
+  }
   return {
     title: t('history.types.session'),
     headers: [
@@ -78,7 +86,7 @@ export function createSessionTable(
     ],
     rows:
       rows.length > 1
-        ? [...rows, createRow(t('export.report.total'), sessions)]
+        ? [...rows, createRow(t('export.report.total'), sessions, totalMin)]
         : rows,
   };
 }

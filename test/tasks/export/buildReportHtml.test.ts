@@ -62,6 +62,18 @@ it('totals the sessions', () => {
   expect(getRows(report)).toContainEqual(['Total', '2', '7 min', '12.0 bpm']);
 });
 
+it('totals the minutes that the session rows show', () => {
+  const report = buildDocument({
+    sessions: [{durationSec: 216}, {mode: 'training', durationSec: 456}],
+  });
+
+  expect(getTexts(report, 'td').filter(text => text.endsWith(' min'))).toEqual([
+    '4 min',
+    '8 min',
+    '12 min',
+  ]);
+});
+
 it('states the range in the locale', () => {
   expect(getTexts(buildDocument({readings: [{}]}, 'de-DE'), 'p')).toContain(
     '1. Jan. 2027 – 4. Jan. 2027 · 1 Messung · 0 Übungen',
