@@ -1,7 +1,15 @@
 import Papa from 'papaparse';
 import type {TaggedReading} from '../../domain/export/ExportData';
-import {isScaleKind, TAG_KINDS} from '../../domain/records/Annotation';
+import type {QualityGrade} from '../../domain/hrv/quality';
+import type {Readiness} from '../../domain/readiness/calculateReadiness';
+import {
+  isScaleKind,
+  type Tag,
+  TAG_KINDS,
+} from '../../domain/records/Annotation';
+import type {Position} from '../../domain/records/Reading';
 import type {Localization} from '../../i18n/createLocalization';
+import {memoizeLabel} from './memoizeLabel';
 
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -19,11 +27,23 @@ type Column = [
 function createColumns({t}: Localization, decimalSeparator: string): Column[] {
   const formatDecimal = (value: number, digits = 1) =>
     value.toFixed(digits).replace('.', decimalSeparator);
+  const formatPosition = memoizeLabel((position: Position) =>
+    t(`positions.${position}`),
+  );
+  const formatGrade = memoizeLabel((grade: QualityGrade) =>
+    t(`qualityGrades.${grade}`),
+  );
+  const formatReadiness = memoizeLabel((readiness: Readiness) =>
+    readiness === 'none' ? '' : t(`readiness.${readiness}.word`),
+  );
+  const formatTagValue = memoizeLabel((value: Tag['value'] | undefined) =>
+    value ? t(`tags.values.${value}`) : '',
+  );
   const tagColumns = TAG_KINDS.map((kind): Column => {
     const name = t(`tags.kinds.${kind}`);
     return [
       isScaleKind(kind) ? t('export.columns.scale', {kind: name}) : name,
-      ({tags}) => (tags[kind] ? t(`tags.values.${tags[kind]}`) : ''),
+      ({tags}) => formatTagValue(tags[kind]),
     ];
   });
   // `startedAt` has the form 2027-01-04T07:00:00+01:00, or ends in Z.
@@ -35,7 +55,7 @@ function createColumns({t}: Localization, decimalSeparator: string): Column[] {
       ({startedAt}) => `UTC${startedAt.slice(19).replace('Z', '+00:00')}`,
     ],
     [t('export.columns.duration'), ({durationSec}) => durationSec],
-    [t('measure.position'), ({position}) => t(`positions.${position}`)],
+    [t('measure.position'), ({position}) => formatPosition(position)],
     [t('export.columns.rmssd'), ({rmssdMs}) => formatDecimal(rmssdMs)],
     [t('export.columns.lnRmssd'), ({lnRmssd}) => formatDecimal(lnRmssd, 2)],
     [t('export.columns.sdnn'), ({sdnnMs}) => formatDecimal(sdnnMs)],
@@ -46,16 +66,12 @@ function createColumns({t}: Localization, decimalSeparator: string): Column[] {
     [t('export.columns.qualityScore'), ({qualityScore}) => qualityScore],
     [
       t('explanations.quality.title'),
-      ({qualityGrade}) => t(`qualityGrades.${qualityGrade}`),
+      ({qualityGrade}) => formatGrade(qualityGrade),
     ],
-    [
-      t('trends.readiness'),
-      ({readiness}) =>
-        readiness === 'none' ? '' : t(`readiness.${readiness}.word`),
-    ],
+    [t('trends.readiness'), ({readiness}) => formatReadiness(readiness)],
     [
       t('result.shortened'),
-      ({shortened}) => t(shortened ? 'tags.values.yes' : 'tags.values.no'),
+      ({shortened}) => formatTagValue(shortened ? 'yes' : 'no'),
     ],
     ...tagColumns,
     [t('note.label'), ({note}) => note, {isAlwaysQuoted: true}],

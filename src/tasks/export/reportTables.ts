@@ -1,5 +1,7 @@
 import {extent, mean, sum} from 'simple-statistics';
 import type {TaggedReading} from '../../domain/export/ExportData';
+import type {QualityGrade} from '../../domain/hrv/quality';
+import type {Readiness} from '../../domain/readiness/calculateReadiness';
 import {listTags} from '../../domain/records/Annotation';
 import {isReliableReading} from '../../domain/records/Reading';
 import {getSessionKind, type Session} from '../../domain/records/Session';
@@ -7,6 +9,7 @@ import {parseWallClockTime} from '../../domain/time/recordTime';
 import type {Localization} from '../../i18n/createLocalization';
 import {joinDetails, MISSING_VALUE} from '../../i18n/textFormat';
 import {calculateMean} from '../../utils/math';
+import {memoizeLabel} from './memoizeLabel';
 
 /** Holds plain text; `buildReportHtml` escapes it. */
 export type ReportTable = {
@@ -95,6 +98,16 @@ export function createReadingTable(
   readings: readonly TaggedReading[],
   {t, formatDateTime, formatNumber, formatTag}: Localization,
 ): ReportTable {
+  const formatGrade = memoizeLabel((grade: QualityGrade) =>
+    t(`qualityGrades.${grade}`),
+  );
+  const formatReadiness = memoizeLabel((readiness: Readiness) =>
+    readiness === 'none' ? MISSING_VALUE : t(`readiness.${readiness}.word`),
+  );
+  const formatTagLabel = memoizeLabel(
+    formatTag,
+    ({kind, value}) => `${kind}=${value}`,
+  );
   return {
     title: t('history.types.reading'),
     headers: [
@@ -109,12 +122,10 @@ export function createReadingTable(
       ...METRIC_COLUMNS.map(({field}) => formatNumber(reading[field], 1)),
       joinDetails(
         formatNumber(reading.qualityScore),
-        t(`qualityGrades.${reading.qualityGrade}`),
+        formatGrade(reading.qualityGrade),
       ),
-      reading.readiness === 'none'
-        ? MISSING_VALUE
-        : t(`readiness.${reading.readiness}.word`),
-      joinDetails(...listTags(reading.tags).map(formatTag), reading.note),
+      formatReadiness(reading.readiness),
+      joinDetails(...listTags(reading.tags).map(formatTagLabel), reading.note),
     ]),
   };
 }
