@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {setPlatform} from '../services/native/setPlatform';
 import {renderApp} from '../support/renderApp';
 import {
   emitSliderEvents,
@@ -15,6 +16,8 @@ async function openVolumeSlider(toneVolume = 0.7) {
   await openTab('Settings');
   return () => services.tonePlayer.playbacks.map(({volume}) => volume);
 }
+
+afterEach(() => setPlatform('ios'));
 
 it('plays one tone for a tap whose events precede the next render', async () => {
   const listVolumes = await openVolumeSlider();
@@ -43,6 +46,14 @@ it('plays one tone for an iOS drag with a complete event mid-drag', async () => 
   }
 
   expect(listVolumes()).toEqual([0.55]);
+});
+
+it('applies an arrow key on Android', async () => {
+  const listVolumes = await openVolumeSlider();
+  setPlatform('android');
+  await emitSliderEvents(LABEL, ['valueChange', 75]);
+
+  expect(listVolumes()).toEqual([0.75]);
 });
 
 it('shows the intermediate value during a drag', async () => {

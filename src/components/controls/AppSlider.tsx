@@ -1,6 +1,11 @@
 import Slider from '@react-native-community/slider';
 import {type ReactNode, useRef, useState} from 'react';
-import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {MIN_TOUCH_SIZE} from '../../theme/layoutTokens';
@@ -38,6 +43,15 @@ export function AppSlider({
   function commitValue(nextValue: number) {
     if (nextValue !== value) {
       onChange(nextValue);
+    }
+  }
+
+  function changeValue(nextValue: number) {
+    // On Android, an arrow key emits neither a start nor a complete event.
+    if (Platform.OS === 'android' && startEventCountRef.current === 0) {
+      commitValue(nextValue);
+    } else {
+      setDraggedValue(nextValue);
     }
   }
 
@@ -82,7 +96,7 @@ export function AppSlider({
             {...range}
             value={value}
             onSlidingStart={() => startEventCountRef.current++}
-            onValueChange={setDraggedValue}
+            onValueChange={changeValue}
             onSlidingComplete={finishDrag}
             tapToSeek
             minimumTrackTintColor={colors.primary}

@@ -16,7 +16,7 @@ function countProbedYears(status) {
   return new Set(dates.map(date => date.getUTCFullYear())).size;
 }
 
-// The entry point registers the listener; `App` is never rendered.
+// The entry point registers the listener on its first load. `App` is never rendered.
 beforeEach(() => {
   require('../../../index');
 });
