@@ -3,7 +3,7 @@ import {useTheme} from '../contexts/ThemeContext';
 import {TEXT_VARIANTS, type TextVariant} from '../theme/layoutTokens';
 
 type TextColorName =
-  'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'error';
+  'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'onCircle' | 'error';
 
 type Props = TextProps & {
   variant?: TextVariant;

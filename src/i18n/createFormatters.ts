@@ -79,6 +79,7 @@ export function createFormatters(
     formatDate,
     formatTime,
     formatDateTime: (date: Date) => `${formatDate(date)}, ${formatTime(date)}`,
+    formatWeekday: createDateFormatter({weekday: 'short'}),
     formatMonthDay: createDateFormatter({month: 'short', day: 'numeric'}),
     formatMonthYear: createDateFormatter({year: 'numeric', month: 'short'}),
     formatTag: ({kind, value}: Tag): string =>

@@ -1,5 +1,5 @@
 import type {Session} from '../domain/records/Session';
-import type {DateRange} from '../domain/time/localDate';
+import type {DateRange, LocalDate} from '../domain/time/localDate';
 import type {RecordStore} from './RecordStore';
 import {
   createUpsertCommand,
@@ -27,6 +27,19 @@ export async function findSession(
   id: string,
 ): Promise<Session | null> {
   const sessions = await selectSessions(store, 'WHERE id = ?', [id]);
+  return sessions[0] ?? null;
+}
+
+/** Ignores sessions dated after `maxDate`. */
+export async function findLatestSession(
+  store: RecordStore,
+  maxDate: LocalDate,
+): Promise<Session | null> {
+  const sessions = await selectSessions(
+    store,
+    'INDEXED BY sessionsByTime WHERE localDate <= ? ORDER BY startedAtEpochMs DESC LIMIT 1',
+    [maxDate],
+  );
   return sessions[0] ?? null;
 }
 

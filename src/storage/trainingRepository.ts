@@ -43,3 +43,18 @@ export function listDailyTrainingTotals(
     [maxDate],
   );
 }
+
+/** Returns the mean swings of the last `maxCount` training sessions before `epochMs` that have one. */
+export async function listRecentTrainingSwings(
+  store: RecordStore,
+  epochMs: number,
+  maxCount: number,
+): Promise<number[]> {
+  const rows = await store.selectRows<{meanSwingBpm: number}>(
+    `SELECT meanSwingBpm FROM sessions
+     WHERE mode = 'training' AND meanSwingBpm IS NOT NULL AND startedAtEpochMs < ?
+     ORDER BY startedAtEpochMs DESC LIMIT ?`,
+    [epochMs, maxCount],
+  );
+  return rows.map(({meanSwingBpm}) => meanSwingBpm);
+}

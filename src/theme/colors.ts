@@ -16,6 +16,9 @@ export const LIGHT_COLORS = {
   warning: '#B26A00',
   error: '#B3261E',
   scrim: '#0B152499',
+  circleGradientStart: '#2F6BC4',
+  circleGradientEnd: '#133E87',
+  onCircle: '#FFFFFF',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -37,4 +40,14 @@ export const DARK_COLORS: Colors = {
   warning: '#F5C15C',
   error: '#FF9C94',
   scrim: '#000000B3',
+  circleGradientStart: '#1F4A78',
+  circleGradientEnd: '#14304F',
+  onCircle: '#C9DCEC',
+};
+
+/** The dimmed player, in both themes. */
+export const DIMMED_COLORS = {
+  background: '#000000',
+  outline: '#435D76',
+  text: '#6B7C8F',
 };

@@ -52,5 +52,5 @@ it('lists the completed session in History', async () => {
   await openTab('Home');
   await pressButton('History');
 
-  expect(screen.getByText('Box · 1:00')).toBeOnTheScreen();
+  expect(screen.getByText('Box 4-4-4-4 · 1:00')).toBeOnTheScreen();
 });

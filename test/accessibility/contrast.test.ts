@@ -1,4 +1,4 @@
-import {DARK_COLORS, LIGHT_COLORS} from '../../src/theme/colors';
+import {DARK_COLORS, DIMMED_COLORS, LIGHT_COLORS} from '../../src/theme/colors';
 
 const BACKGROUNDS = [
   'gradientStart',
@@ -15,6 +15,7 @@ const createPairs = (foregrounds, backgrounds) =>
 const TEXT_PAIRS = [
   ...createPairs(['text', 'textSecondary', 'primary', 'error'], BACKGROUNDS),
   ...createPairs(['text', 'primary'], ['tabBar', 'track']),
+  ...createPairs(['onCircle'], ['circleGradientStart', 'circleGradientEnd']),
   ['onPrimary', 'primary'],
 ];
 
@@ -68,4 +69,13 @@ describe.each([
       ).toBeGreaterThanOrEqual(3);
     },
   );
+});
+
+it.each([
+  ['text', 4.5],
+  ['outline', 3],
+])('gives the dimmed %s a contrast of %f:1', (colorName, minContrast) => {
+  expect(
+    calculateContrast(DIMMED_COLORS[colorName], DIMMED_COLORS.background),
+  ).toBeGreaterThanOrEqual(minContrast);
 });

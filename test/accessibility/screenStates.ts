@@ -24,6 +24,8 @@ export const SCREEN_STATES = {
   Explanations: () => navigateToScreen('Home', 'What do these numbers mean?'),
   Breathe: () => navigateToScreen('Breathe'),
   'Session player': () => connectStrap().then(startBreathing),
+  'Protocol guide': () => navigateToScreen('Breathe', /^How to do/),
+  'Dimmed player': () => navigateToScreen('Breathe', 'Start', 'Dim screen'),
   'Stop confirmation': () => navigateToScreen('Breathe', 'Start', 'Close'),
   'Session summary': async () => {
     await startBreathing();

@@ -76,5 +76,5 @@ it('offers Retry after a failed query', async () => {
   await pressButton('History');
   await pressButton('Retry');
 
-  expect(screen.getByText('Box · 1:00')).toBeOnTheScreen();
+  expect(screen.getByText('Box 4-4-4-4 · 1:00')).toBeOnTheScreen();
 });

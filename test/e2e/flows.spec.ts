@@ -27,7 +27,7 @@ test('keeps a Box session in History after a reload', async ({
   await page.reload();
   await preview.pressButton('History');
 
-  await expect(page.getByText('Box · 5:00')).toBeVisible();
+  await expect(page.getByText('Box 4-4-4-4 · 5:00')).toBeVisible();
 });
 
 test('keeps a reading in History after a reload', async ({page, preview}) => {

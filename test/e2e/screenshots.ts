@@ -29,7 +29,7 @@ for (const {name, text, options} of VARIANTS) {
 
     test('captures the tabs', async ({page, preview}) => {
       for (const [tabName, expectedText] of [
-        ['Home', text.training.today],
+        ['Home', text.training.title],
         ['Breathe', text.breathe.purposes.box],
         ['Training', text.training.start],
         ['Trends', text.trends.tagImpact],

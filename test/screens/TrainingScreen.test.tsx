@@ -23,7 +23,7 @@ it('starts the remaining minutes of the goal', async () => {
 
 it('opens from the goal card on Home', async () => {
   await renderApp({sessions: [{mode: 'training', durationSec: 180}]});
-  await pressButton('Today’s training, 3 of 5 min');
+  await pressButton('Coherence training, 3 of 5 min');
 
   expect(getTab('Training')).toBeSelected();
 });

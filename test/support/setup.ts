@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import fc from 'fast-check';
-import {AppState} from 'react-native';
+import {AppState, BackHandler} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {appStateEmitter, setFrameInterval, TEST_START_TIME} from './clock';
 import {InjectedError} from './InjectedError';
@@ -11,6 +11,7 @@ jest.mock(
 );
 
 setUpTests();
+jest.spyOn(BackHandler, 'addEventListener');
 fc.configureGlobal({seed: 20_270_107, numRuns: 300});
 
 const printWarning = console.warn;

@@ -1,5 +1,5 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
-import {Modal} from 'react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {BackHandler, Modal} from 'react-native';
 import {advanceSeconds} from './clock';
 
 export async function pressControl(role, name) {
@@ -17,6 +17,11 @@ export const getFooter = () => within(screen.getByTestId('screen-footer'));
 export async function openTab(name) {
   fireEvent.press(getTab(name));
   await advanceSeconds(0);
+}
+
+export async function pressAndroidBack() {
+  const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+  await act(async () => handleBackPress());
 }
 
 /** Sends Android's Back to the open dialog. */

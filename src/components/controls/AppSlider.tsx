@@ -25,6 +25,8 @@ type Props = {
   onChange: (value: number) => void;
   /** Receives the intermediate value during a drag. */
   renderValue: (value: number) => ReactNode;
+  /** Returns a second line for `label`; receives the same value as `renderValue`. */
+  formatDetail?: (value: number) => string;
 };
 
 export function AppSlider({
@@ -33,6 +35,7 @@ export function AppSlider({
   valueText,
   onChange,
   renderValue,
+  formatDetail,
   ...range
 }: Props) {
   const {t, formatNumber} = useLocale();
@@ -74,7 +77,14 @@ export function AppSlider({
   return (
     <View>
       <Row isJustified>
-        <AppText>{label}</AppText>
+        <View style={styles.label}>
+          <AppText>{label}</AppText>
+          {formatDetail && (
+            <AppText variant="label" color="textSecondary">
+              {formatDetail(draggedValue ?? value)}
+            </AppText>
+          )}
+        </View>
         {renderValue(draggedValue ?? value)}
       </Row>
       {/* `Slider` drops `onAccessibilityAction`, and iOS has no trait for `role="slider"`. */}
@@ -110,4 +120,7 @@ export function AppSlider({
   );
 }
 
-const styles = StyleSheet.create({slider: {height: MIN_TOUCH_SIZE}});
+const styles = StyleSheet.create({
+  label: {flex: 1, minWidth: 72},
+  slider: {height: MIN_TOUCH_SIZE},
+});

@@ -17,6 +17,8 @@ const VARIANTS = {
 
 type Props = {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
@@ -28,6 +30,7 @@ type Props = {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   icon,
   variant = 'primary',
@@ -39,7 +42,7 @@ export function Button({
   const {background, border, content} = VARIANTS[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled}
       aria-busy={isBusy}
@@ -67,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: 52,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: CORNER_RADIUS,
     borderWidth: 1,

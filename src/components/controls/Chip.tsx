@@ -6,10 +6,13 @@ import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from './Touchable';
 
+// The touch area extends this far beyond the visible chip.
+const CHIP_MARGIN = 3;
+
 type Props = {
   text: string;
   role: 'checkbox' | 'radio' | 'button';
-  isSelected: boolean;
+  isSelected?: boolean;
   onPress: () => void;
   /** The accessibility label; defaults to `text`. */
   label?: string;
@@ -34,11 +37,13 @@ export function Chip({
       label={label}
       onPress={onPress}
       pressGroup={role === 'button' ? undefined : 'chips'}
-      style={[styles.chip, {backgroundColor, borderColor: colors.track}]}>
-      {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant={isSelected ? 'bodyBold' : 'body'} color={color}>
-        {text}
-      </AppText>
+      style={styles.touchArea}>
+      <View style={[styles.chip, {backgroundColor, borderColor: colors.track}]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <AppText variant={isSelected ? 'bodyBold' : 'body'} color={color}>
+          {text}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -48,15 +53,20 @@ export function ChipGroup({children}: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
+  touchArea: {flexGrow: 1, flexShrink: 1, padding: CHIP_MARGIN},
   chip: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
   },
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -CHIP_MARGIN,
+  },
 });

@@ -14,6 +14,7 @@ type Props = {
   /** A third line, after `detailMarker`. */
   detail?: string;
   detailMarker?: ReactNode;
+  trailingIcon?: IconName;
   onPress: () => void;
   isTinted?: boolean;
   isDestructive?: boolean;
@@ -25,6 +26,7 @@ export function ListRow({
   subtitle = '',
   detail = '',
   detailMarker,
+  trailingIcon = 'chevron-right',
   onPress,
   isTinted,
   isDestructive,
@@ -51,7 +53,7 @@ export function ListRow({
             </View>
           )}
         </View>
-        <Icon name="chevron-right" color="textSecondary" />
+        <Icon name={trailingIcon} color="textSecondary" />
       </Card>
     </Touchable>
   );

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {AppText} from '../AppText';
 import {Button} from '../controls/Button';
-import {IconButton} from '../controls/IconButton';
 import {LinkButton} from '../controls/LinkButton';
 import {Dialog} from './Dialog';
 
@@ -16,19 +15,18 @@ type ExplainedTerm =
   | 'baseline'
   | 'swing';
 
-type Props = {terms: readonly ExplainedTerm[]; isIconOnly?: boolean};
+type Props = {terms: readonly ExplainedTerm[]; label?: string};
 
 /** Opens a one-sentence explanation of each term. */
-export function ExplanationButton({terms, isIconOnly}: Props) {
+export function ExplanationButton({terms, label}: Props) {
   const {t} = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
-  const Trigger = isIconOnly ? IconButton : LinkButton;
   return (
     <>
-      <Trigger
+      <LinkButton
         icon="information-outline"
-        label={t('explanations.open')}
+        label={label ?? t('explanations.open')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

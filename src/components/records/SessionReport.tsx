@@ -1,28 +1,32 @@
-import {useCallback} from 'react';
+import {useState} from 'react';
+import {View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
-import {getSessionKind, type Session} from '../../domain/records/Session';
+import {listTags} from '../../domain/records/Annotation';
+import {getSessionKind} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
-import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
-import {loadSessionDetail} from '../../tasks/queries/loadRecordDetail';
+import type {SessionDetail} from '../../tasks/queries/loadSessionDetail';
+import {AppText} from '../AppText';
+import {ListRow} from '../controls/ListRow';
 import {ExplanationButton} from '../feedback/ExplanationButton';
-import {QueryView} from '../feedback/QueryView';
-import {StatusCard} from '../feedback/StatusCard';
 import {StatCard, StatRow} from '../StatCard';
 import {AnnotationEditor} from './AnnotationEditor';
 
-function SessionMetrics({session}: {session: Session}) {
+function SessionMetrics({session, recentMeanSwingBpm}: SessionDetail) {
   const {t, formatBpm, formatDateTime, formatNumber, formatPace} = useLocale();
   return (
     <>
-      <StatusCard
-        icon="weather-windy"
-        title={t(`sessionNames.${getSessionKind(session)}`)}
-        message={joinDetails(
-          formatDateTime(parseWallClockTime(session.startedAt)),
-          session.mode !== 'resonance' && formatPace(session.paceBpm),
-        )}
-      />
+      <View>
+        <AppText role="heading" variant="heading" isCentered>
+          {t(`sessionNames.${getSessionKind(session)}`)}
+        </AppText>
+        <AppText variant="label" color="textSecondary" isCentered>
+          {joinDetails(
+            formatDateTime(parseWallClockTime(session.startedAt)),
+            session.mode !== 'resonance' && formatPace(session.paceBpm),
+          )}
+        </AppText>
+      </View>
       <StatRow>
         <StatCard
           label={t('summary.duration')}
@@ -39,29 +43,46 @@ function SessionMetrics({session}: {session: Session}) {
           />
         )}
       </StatRow>
-      {session.sensorUsed && <ExplanationButton terms={['swing']} />}
+      {session.sensorUsed && recentMeanSwingBpm !== null && (
+        <AppText variant="label" color="textSecondary" isCentered>
+          {t('summary.recentSwing', {value: formatBpm(recentMeanSwingBpm)})}
+        </AppText>
+      )}
     </>
   );
 }
 
-/** The metrics, tags and note of a stored session. */
-export function SessionReport({sessionId}: {sessionId: string}) {
-  const query = useRecordQuery(
-    useCallback(store => loadSessionDetail(store, sessionId), [sessionId]),
+function SessionAnnotation({session, annotation}: SessionDetail) {
+  const {t} = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+  if (
+    !isOpen &&
+    (annotation.note !== '' || listTags(annotation.tags).length > 0)
+  ) {
+    setIsOpen(true);
+  }
+  return isOpen ? (
+    <AnnotationEditor
+      record={{recordType: 'session', recordId: session.id}}
+      storedAnnotation={annotation}
+    />
+  ) : (
+    <ListRow
+      icon="tag-outline"
+      title={t('summary.addAnnotation')}
+      trailingIcon="chevron-down"
+      onPress={() => setIsOpen(true)}
+    />
   );
+}
+
+/** The metrics, tags and note of a stored session. */
+export function SessionReport({detail}: {detail: SessionDetail}) {
   return (
-    <QueryView query={query}>
-      {detail =>
-        detail && (
-          <>
-            <SessionMetrics session={detail.session} />
-            <AnnotationEditor
-              record={{recordType: 'session', recordId: sessionId}}
-              storedAnnotation={detail.annotation}
-            />
-          </>
-        )
-      }
-    </QueryView>
+    <>
+      <SessionMetrics {...detail} />
+      <SessionAnnotation {...detail} />
+      {detail.session.sensorUsed && <ExplanationButton terms={['swing']} />}
+    </>
   );
 }

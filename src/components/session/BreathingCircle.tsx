@@ -1,7 +1,7 @@
-import {useState} from 'react';
+import {useId, useState} from 'react';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedProps} from 'react-native-reanimated';
-import Svg, {Circle, G} from 'react-native-svg';
+import Svg, {Circle, Defs, G, RadialGradient, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {SessionClockState} from '../../tasks/breathing/BreathingSessionController';
 import {AppText} from '../AppText';
@@ -16,6 +16,8 @@ const MIN_LARGE_TEXT_DIAMETER = 270;
 
 // SVG user units, with the origin at the center.
 const SVG_PROPS = {width: '100%', height: '100%', viewBox: '-150 -150 300 300'};
+const DISC_RADIUS = 118;
+const HALO_RADII = [130, 141];
 const TRACK_RADIUS = 147;
 const TRACK_LENGTH = 2 * Math.PI * TRACK_RADIUS;
 
@@ -23,6 +25,7 @@ type Props = {clock: SessionClockState; label: string; countdownText: string};
 
 export function BreathingCircle({clock, label, countdownText}: Props) {
   const {colors} = useTheme();
+  const gradientId = useId();
   const [hasLargeText, setHasLargeText] = useState(false);
   const cyclePosition = useCyclePosition(clock);
   const discStyle = useDiscStyle(cyclePosition);
@@ -66,19 +69,44 @@ export function BreathingCircle({clock, label, countdownText}: Props) {
         testID="breathing-disc"
         style={[StyleSheet.absoluteFill, discStyle]}>
         <Svg {...SVG_PROPS}>
-          <Circle r={138} fill={colors.primary} opacity={0.2} />
-          <Circle r={120} fill={colors.primary} />
+          <Defs>
+            <RadialGradient
+              id={gradientId}
+              cx="35%"
+              cy="30%"
+              r="75%"
+              fx="35%"
+              fy="30%">
+              <Stop offset="0" stopColor={colors.circleGradientStart} />
+              <Stop offset="1" stopColor={colors.circleGradientEnd} />
+            </RadialGradient>
+          </Defs>
+          {HALO_RADII.map(radius => (
+            <Circle
+              key={radius}
+              r={radius}
+              fill={colors.circleGradientStart}
+              opacity={0.18}
+            />
+          ))}
+          <Circle
+            r={DISC_RADIUS}
+            fill={`url(#${gradientId})`}
+            stroke={colors.primary}
+            strokeOpacity={0.7}
+            strokeWidth={2}
+          />
         </Svg>
       </Animated.View>
       <AppText
         variant={hasLargeText ? 'heading' : 'labelBold'}
-        color="onPrimary"
+        color="onCircle"
         allowFontScaling={false}>
         {label}
       </AppText>
       <AppText
         variant={hasLargeText ? 'display' : 'title'}
-        color="onPrimary"
+        color="onCircle"
         allowFontScaling={false}>
         {countdownText}
       </AppText>

@@ -1,51 +1,70 @@
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {ProgressBar} from '../../components/charts/ProgressBar';
-import {ExplanationButton} from '../../components/feedback/ExplanationButton';
-import {Card} from '../../components/layout/Card';
-import {Row} from '../../components/layout/Row';
-import {LiveHeartRate} from '../../components/strap/LiveHeartRate';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useObservableState} from '../../hooks/useObservableState';
 import {useStrap} from '../../hooks/useStrap';
 import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
 import {SPACING} from '../../theme/layoutTokens';
+import {AppText} from '../AppText';
+import {ProgressBar} from '../charts/ProgressBar';
+import {ExplanationButton} from '../feedback/ExplanationButton';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
+import {LiveHeartRate} from '../strap/LiveHeartRate';
+import {
+  StrapSettingsButton,
+  useStrapStatusText,
+} from '../strap/StrapStatusCard';
 
 const FULL_BAR_SWING_BPM = 30;
 
 export function CoherencePanel({swingTracker}: {swingTracker: SwingTracker}) {
-  const {t, formatBpm} = useLocale();
-  const strapStatus = useStrap().status;
+  const {t, formatBpm, formatNumber} = useLocale();
+  const {status} = useStrap();
+  const {title, message} = useStrapStatusText(status);
   const {swingBpm} = useObservableState(swingTracker);
+
+  if (status !== 'receiving') {
+    return (
+      <Card title={title} aria-live="polite">
+        <AppText variant="label" color="textSecondary">
+          {message}
+        </AppText>
+        <StrapSettingsButton status={status} />
+      </Card>
+    );
+  }
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row isJustified>
         <LiveHeartRate />
-        <AppText variant="bodyBold">
-          {t('player.swing', {value: formatBpm(swingBpm)})}
-        </AppText>
+        {swingBpm === null ? (
+          <AppText variant="label" color="textSecondary">
+            {t('player.swingPending')}
+          </AppText>
+        ) : (
+          <AppText variant="bodyBold">
+            {t('player.swing', {value: formatBpm(swingBpm)})}
+          </AppText>
+        )}
       </Row>
       <ProgressBar
         label={t('player.coherence')}
         fraction={(swingBpm ?? 0) / FULL_BAR_SWING_BPM}
       />
-      <Row style={styles.captionRow}>
-        <AppText variant="label" color="textSecondary">
-          {strapStatus === 'receiving'
-            ? t('player.coherence')
-            : t(`sensor.states.${strapStatus}.title`)}
+      <Row isJustified style={styles.scale}>
+        <AppText variant="caption" color="textSecondary">
+          {formatNumber(0)}
         </AppText>
-        <ExplanationButton terms={['swing']} isIconOnly />
+        <ExplanationButton terms={['swing']} label={t('player.coherence')} />
+        <AppText variant="caption" color="textSecondary">
+          {formatNumber(FULL_BAR_SWING_BPM)}
+        </AppText>
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: 0},
-  captionRow: {
-    justifyContent: 'space-between',
-    marginTop: -SPACING.sm,
-    marginRight: -SPACING.md,
-  },
+  // The 48 dp touch area overlaps the card's spacing.
+  scale: {marginTop: -SPACING.lg, marginBottom: -SPACING.lg},
 });

@@ -19,16 +19,16 @@ export function SessionControls({session}: {session: BreathingSession}) {
         icon="stop"
         label={t('player.stop')}
         size={56}
-        color="onPrimary"
-        background="error"
+        color="primary"
+        background="surface"
         onPress={session.stopSession}
       />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={t(isPaused ? 'player.resume' : 'player.pause')}
         size={72}
-        color="onPrimary"
-        background="primary"
+        color="onCircle"
+        background="circleGradientEnd"
         onPress={isPaused ? session.resumeSession : session.pauseSession}
       />
       <IconButton

@@ -1,7 +1,9 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {useLocale} from '../../contexts/LocaleContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useStrapConnection} from '../../contexts/StrapContext';
+import type {SystemSettingsPage} from '../../services/SystemSettings';
 import type {StrapStatus} from '../../tasks/strap/getStrapStatus';
 import type {ScanStatus} from '../../tasks/strap/StrapScanner';
 import {Button} from '../controls/Button';
@@ -30,6 +32,18 @@ const STATUS_ICONS: Record<Props['status'], IconName> = {
   receiving: 'check-circle-outline',
 };
 
+const SETTINGS_PAGES: Partial<Record<Props['status'], SystemSettingsPage>> = {
+  permissionDenied: 'app',
+  poweredOff: 'bluetooth',
+  locationOff: 'location',
+};
+
+/** Renders nothing when no system setting resolves `status`. */
+export function StrapSettingsButton({status}: Props) {
+  const page = SETTINGS_PAGES[status];
+  return page && <SystemSettingsButton page={page} />;
+}
+
 function StrapStatusAction({status}: Props) {
   const {t} = useLocale();
   const navigation = useNavigation();
@@ -45,12 +59,6 @@ function StrapStatusAction({status}: Props) {
           }
         />
       );
-    case 'permissionDenied':
-      return <SystemSettingsButton page="app" />;
-    case 'poweredOff':
-      return <SystemSettingsButton page="bluetooth" />;
-    case 'locationOff':
-      return <SystemSettingsButton page="location" />;
     case 'connectionFailed':
     case 'pairingRemoved':
       return (
@@ -68,16 +76,23 @@ function StrapStatusAction({status}: Props) {
     case 'awaitingSignal':
       return <Spinner />;
     default:
-      return null;
+      return <StrapSettingsButton status={status} />;
   }
 }
 
 export function useStrapStatusText(status: Props['status']) {
   const {t} = useLocale();
+  const {systemSettings} = useServices();
+  const isManualStepNeeded =
+    status === 'poweredOff' && !systemSettings.canOpenSettings('bluetooth');
   return {
     icon: STATUS_ICONS[status],
     title: t(`sensor.states.${status}.title`),
-    message: t(`sensor.states.${status}.message`),
+    message: t(
+      isManualStepNeeded
+        ? 'sensor.states.poweredOff.manualMessage'
+        : `sensor.states.${status}.message`,
+    ),
   };
 }
 

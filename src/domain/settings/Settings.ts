@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 import {parseStoredJson} from '../../utils/parseStoredJson';
-import {BUILT_IN_PROTOCOL_IDS} from '../breathing/protocols';
+import {
+  BUILT_IN_PROTOCOL_IDS,
+  type BuiltInProtocolId,
+} from '../breathing/protocols';
 import {
   MAX_SESSION_DURATION_MINUTES,
   MIN_SESSION_DURATION_MINUTES,
@@ -11,6 +14,23 @@ import {type Language, LANGUAGES} from './language';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+const DEFAULT_TONE_VOLUME = 0.7;
+const DEFAULT_PROTOCOL_ID = 'coherence';
+
+const DEFAULT_DURATIONS_MINUTES: Record<BuiltInProtocolId, number> = {
+  coherence: 5,
+  box: 5,
+  relax: 1,
+  extendedExhale: 5,
+};
+
+const DURATION_SCHEMA = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(MIN_SESSION_DURATION_MINUTES),
+  v.maxValue(MAX_SESSION_DURATION_MINUTES),
+);
 
 const SETTINGS_SCHEMA = v.object({
   language: v.picklist(LANGUAGES),
@@ -23,11 +43,10 @@ const SETTINGS_SCHEMA = v.object({
   pairedStrapName: v.nullable(v.string()),
   noticeAcked: v.boolean(),
   protocolId: v.picklist(BUILT_IN_PROTOCOL_IDS),
-  sessionDurationMin: v.pipe(
-    v.number(),
-    v.integer(),
-    v.minValue(MIN_SESSION_DURATION_MINUTES),
-    v.maxValue(MAX_SESSION_DURATION_MINUTES),
+  /** A protocol without an entry has its default duration. */
+  protocolDurationsMin: v.record(
+    v.picklist(BUILT_IN_PROTOCOL_IDS),
+    DURATION_SCHEMA,
   ),
   areTonesEnabled: v.boolean(),
   isVibrationEnabled: v.boolean(),
@@ -42,14 +61,14 @@ export function createDefaultSettings(language: Language): Settings {
   return {
     language,
     theme: 'system',
-    toneVolume: 0.7,
+    toneVolume: DEFAULT_TONE_VOLUME,
     reminderTime: null,
     defaultLenSec: 120,
     pairedSensorId: null,
     pairedStrapName: null,
     noticeAcked: false,
-    protocolId: 'coherence',
-    sessionDurationMin: 5,
+    protocolId: DEFAULT_PROTOCOL_ID,
+    protocolDurationsMin: {},
     areTonesEnabled: true,
     isVibrationEnabled: false,
     position: 'lying',
@@ -67,6 +86,13 @@ export function parseSettingsOverrides(json: string | null): Partial<Settings> {
       Object.assign(overrides, result.output);
     }
   }
+  // Version 1 stores one duration, which becomes that of the stored protocol.
+  const {sessionDurationMin} = storedValues;
+  if (v.is(DURATION_SCHEMA, sessionDurationMin)) {
+    overrides.protocolDurationsMin = {
+      [overrides.protocolId ?? DEFAULT_PROTOCOL_ID]: sessionDurationMin,
+    };
+  }
   return overrides;
 }
 
@@ -77,4 +103,21 @@ export function getPairedStrap({
   return pairedSensorId === null
     ? null
     : {id: pairedSensorId, name: pairedStrapName};
+}
+
+/** Returns the duration of the selected protocol. */
+export function getSelectedDurationMin({
+  protocolId,
+  protocolDurationsMin,
+}: Settings): number {
+  return (
+    protocolDurationsMin[protocolId] ?? DEFAULT_DURATIONS_MINUTES[protocolId]
+  );
+}
+
+/** Returns the volume of a tone that the user requests explicitly; never 0. */
+export function getAudibleVolume({
+  toneVolume,
+}: Pick<Settings, 'toneVolume'>): number {
+  return toneVolume > 0 ? toneVolume : DEFAULT_TONE_VOLUME;
 }

@@ -55,3 +55,11 @@ export function getSingleDayRange(date: LocalDate): DateRange {
 export function getMaxPlausibleDate(today: LocalDate): LocalDate {
   return addLocalDays(today, MAX_FUTURE_DAY_COUNT);
 }
+
+/** Returns each date of the range, oldest first. */
+export function listDates({startDate, endDate}: DateRange): LocalDate[] {
+  return Array.from(
+    {length: countDaysBetween(startDate, endDate) + 1},
+    (_, dayIndex) => addLocalDays(startDate, dayIndex),
+  );
+}

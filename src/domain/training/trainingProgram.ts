@@ -27,7 +27,8 @@ export type TrainingProgress = {
   /** 0 in the first week. */
   weekIndex: number;
   goalMin: number;
-  /** Whole minutes, rounded down. */
+  completedSec: number;
+  /** `completedSec` in whole minutes, rounded down. */
   completedMinutes: number;
   /** In [0, 1]. */
   goalFraction: number;
@@ -69,6 +70,7 @@ export function getTrainingProgress(
   return {
     weekIndex,
     goalMin,
+    completedSec,
     completedMinutes,
     goalFraction: isGoalMet ? 1 : completedSec / (goalMin * 60),
     isGoalMet,

@@ -7,23 +7,24 @@ import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import {BUILT_IN_PROTOCOL_IDS} from '../../domain/breathing/protocols';
-import {createProtocolPlan} from '../../domain/breathing/SessionPlan';
-import {joinDetails} from '../../i18n/textFormat';
-import type {TabScreenProps} from '../../navigation/routes';
+import {getSelectedDurationMin} from '../../domain/settings/Settings';
+import {useSelectedSession} from '../../hooks/useSelectedSession';
 import {SPACING} from '../../theme/layoutTokens';
 import {DurationPicker} from './DurationPicker';
 import {ProtocolCard} from './ProtocolCard';
+import {ProtocolGuide} from './ProtocolGuide';
 
-export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
-  const {t, formatMinutes} = useLocale();
+export function BreatheScreen() {
+  const {t} = useLocale();
   const {settings, updateSettings} = useSettings();
+  const {description, startSession} = useSelectedSession();
 
-  function startSession() {
-    navigation.navigate('SessionPlayer', {
-      plan: createProtocolPlan(
-        settings.protocolId,
-        settings.sessionDurationMin,
-      ),
+  function changeDuration(durationMin: number) {
+    updateSettings({
+      protocolDurationsMin: {
+        ...settings.protocolDurationsMin,
+        [settings.protocolId]: durationMin,
+      },
     });
   }
 
@@ -32,10 +33,7 @@ export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
       title={t('tabs.Breathe')}
       headerRight={
         <AppText variant="label" color="textSecondary" style={styles.selection}>
-          {joinDetails(
-            t(`sessionNames.${settings.protocolId}`),
-            formatMinutes(settings.sessionDurationMin),
-          )}
+          {description}
         </AppText>
       }
       footer={
@@ -54,10 +52,14 @@ export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
           />
         ))}
       </View>
+      <View style={styles.guide}>
+        <ProtocolGuide protocolId={settings.protocolId} />
+      </View>
       <Card style={styles.options}>
         <DurationPicker
-          durationMin={settings.sessionDurationMin}
-          onChange={sessionDurationMin => updateSettings({sessionDurationMin})}
+          protocolId={settings.protocolId}
+          durationMin={getSelectedDurationMin(settings)}
+          onChange={changeDuration}
         />
         <SwitchRow
           label={t('breathe.tones')}
@@ -77,5 +79,6 @@ export function BreatheScreen({navigation}: TabScreenProps<'Breathe'>) {
 const styles = StyleSheet.create({
   selection: {maxWidth: '55%', marginRight: SPACING.md, textAlign: 'right'},
   protocols: {gap: SPACING.sm},
+  guide: {marginVertical: -SPACING.md},
   options: {gap: 0, paddingBottom: SPACING.xs},
 });

@@ -13,6 +13,7 @@ import {
   type BuiltInProtocolId,
 } from '../../domain/breathing/protocols';
 import {SPACING} from '../../theme/layoutTokens';
+import {ProtocolWaveform} from './ProtocolWaveform';
 
 type Props = {
   protocolId: BuiltInProtocolId;
@@ -25,13 +26,14 @@ export function ProtocolCard({protocolId, isSelected, onSelect}: Props) {
   const {colors} = useTheme();
   const name = t(`sessionNames.${protocolId}`);
   const purpose = t(`breathe.purposes.${protocolId}`);
+  const protocol = BUILT_IN_PROTOCOLS[protocolId];
   const phases = PHASES.map(phase => ({
     phase,
     label: t(`phases.${getPhaseCue(phase)}`),
-    duration: formatSeconds(BUILT_IN_PROTOCOLS[protocolId][`${phase}Sec`]),
+    durationSec: protocol[`${phase}Sec`],
   }));
   const phaseDescriptions = phases.map(
-    ({label, duration}) => `${label} ${duration}`,
+    ({label, durationSec}) => `${label} ${formatSeconds(durationSec)}`,
   );
 
   return (
@@ -46,35 +48,57 @@ export function ProtocolCard({protocolId, isSelected, onSelect}: Props) {
           styles.card,
           {borderColor: isSelected ? colors.primary : colors.surface},
         ]}>
-        <Row>
+        <ProtocolWaveform protocol={protocol} />
+        <View style={styles.text}>
           <Row style={styles.title}>
             <AppText variant="bodyBold">{name}</AppText>
             <AppText variant="label" color="textSecondary">
               {purpose}
             </AppText>
           </Row>
+          <Row isJustified style={styles.phases}>
+            {phases.map(({phase, label, durationSec}) => (
+              <View key={phase} style={styles.phase}>
+                <AppText
+                  variant={durationSec > 0 ? 'labelBold' : 'label'}
+                  color={durationSec > 0 ? 'text' : 'textSecondary'}>
+                  {formatSeconds(durationSec)}
+                </AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </Row>
+        </View>
+        <View style={styles.indicator}>
           <Icon
             name={isSelected ? 'check-circle' : 'circle-outline'}
             color={isSelected ? 'primary' : 'textSecondary'}
+            size={22}
           />
-        </Row>
-        <Row isJustified>
-          {phases.map(({phase, label, duration}) => (
-            <View key={phase} style={styles.phase}>
-              <AppText variant="bodyBold">{duration}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {label}
-              </AppText>
-            </View>
-          ))}
-        </Row>
+        </View>
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {borderWidth: 2, gap: 0, paddingVertical: SPACING.sm},
-  title: {flex: 1, flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0},
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  text: {flex: 1},
+  title: {
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    rowGap: 0,
+    paddingRight: SPACING.xl,
+  },
+  indicator: {position: 'absolute', top: SPACING.sm, right: SPACING.sm},
+  phases: {columnGap: SPACING.xs},
   phase: {flexGrow: 1},
 });

@@ -9,7 +9,6 @@ import {
   AnnotationErrorNotice,
   useHasAnnotationWriteFailed,
 } from '../../components/records/AnnotationError';
-import {SessionReport} from '../../components/records/SessionReport';
 import {useAnnotationWriter} from '../../contexts/EditorContext';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useRecordStore} from '../../contexts/RecordStoreContext';
@@ -18,7 +17,8 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useExitGuard} from '../../hooks/useExitGuard';
 import type {StackScreenProps} from '../../navigation/routes';
 import {deleteRecord} from '../../tasks/records/deleteRecord';
-import {ReadingDetail} from './ReadingDetail';
+import {ReadingDetailView} from './ReadingDetailView';
+import {SessionDetailView} from './SessionDetailView';
 
 function RecordDetail(record: RecordReference) {
   const {t} = useLocale();
@@ -63,9 +63,9 @@ function RecordDetail(record: RecordReference) {
         )
       }>
       {recordType === 'reading' ? (
-        <ReadingDetail readingId={recordId} />
+        <ReadingDetailView readingId={recordId} />
       ) : (
-        <SessionReport sessionId={recordId} />
+        <SessionDetailView sessionId={recordId} />
       )}
       {isConfirmationOpen && (
         <ConfirmDialog

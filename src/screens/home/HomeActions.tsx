@@ -1,56 +1,69 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/controls/Button';
+import {Row} from '../../components/layout/Row';
 import {useLocale} from '../../contexts/LocaleContext';
+import {useSelectedSession} from '../../hooks/useSelectedSession';
 import {usePairedStrap} from '../../hooks/useStrap';
 import {useStrapNavigation} from '../../hooks/useStrapNavigation';
 
-export function HomeActions({hasRecords}: {hasRecords: boolean}) {
+export type HomeLayout = 'empty' | 'breathing' | 'readiness';
+
+export function HomeActions({layout}: {layout: HomeLayout}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const openStrapScreen = useStrapNavigation();
   const pairedStrap = usePairedStrap();
-  const openBreathe = () => navigation.navigate('Tabs', {screen: 'Breathe'});
-  const openMeasure = () => openStrapScreen('Measure');
+  const {description, startSession} = useSelectedSession();
+  const breatheProps = {
+    icon: 'weather-windy',
+    onPress: () => navigation.navigate('Tabs', {screen: 'Breathe'}),
+  } as const;
+  const measureProps = {
+    label: t('measure.title'),
+    icon: 'heart-pulse',
+    onPress: () => openStrapScreen('Measure'),
+  } as const;
 
-  if (hasRecords) {
-    return (
-      <>
-        <Button
-          label={t('measure.title')}
-          icon="heart-pulse"
-          onPress={openMeasure}
-        />
-        <Button
-          label={t('home.breathe')}
-          icon="weather-windy"
-          variant="secondary"
-          onPress={openBreathe}
-        />
-      </>
-    );
+  switch (layout) {
+    case 'readiness':
+      return (
+        <Row isJustified>
+          <Button
+            {...breatheProps}
+            label={t('home.breathe')}
+            variant="secondary"
+            isFlexible
+          />
+          <Button {...measureProps} isFlexible />
+        </Row>
+      );
+    case 'breathing':
+      return (
+        <>
+          <Button
+            label={description}
+            accessibilityLabel={`${t('common.start')}, ${description}`}
+            icon="play"
+            onPress={startSession}
+          />
+          <Button {...measureProps} variant="secondary" />
+        </>
+      );
+    case 'empty':
+      return (
+        <>
+          <Button {...breatheProps} label={t('home.startBreathing')} />
+          {pairedStrap ? (
+            <Button {...measureProps} variant="secondary" />
+          ) : (
+            <Button
+              label={t('sensor.pair')}
+              icon="bluetooth"
+              variant="secondary"
+              onPress={() => navigation.navigate('Sensor')}
+            />
+          )}
+        </>
+      );
   }
-  return (
-    <>
-      <Button
-        label={t('home.startBreathing')}
-        icon="weather-windy"
-        onPress={openBreathe}
-      />
-      {pairedStrap ? (
-        <Button
-          label={t('measure.title')}
-          icon="heart-pulse"
-          variant="secondary"
-          onPress={openMeasure}
-        />
-      ) : (
-        <Button
-          label={t('sensor.pair')}
-          icon="bluetooth"
-          variant="secondary"
-          onPress={() => navigation.navigate('Sensor')}
-        />
-      )}
-    </>
-  );
 }

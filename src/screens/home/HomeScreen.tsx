@@ -2,23 +2,35 @@ import {useCallback} from 'react';
 import {AppText} from '../../components/AppText';
 import {BreathingIcon} from '../../components/BreathingIcon';
 import {IconButton} from '../../components/controls/IconButton';
-import {ExplanationButton} from '../../components/feedback/ExplanationButton';
 import {QueryView} from '../../components/feedback/QueryView';
 import {CenteredContent} from '../../components/layout/CenteredContent';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
-import {StatRow} from '../../components/StatCard';
-import {StreakCard} from '../../components/StreakCard';
 import {useLocale} from '../../contexts/LocaleContext';
+import type {Strap} from '../../domain/strap/Strap';
 import {getTimeOfDay} from '../../domain/time/timeOfDay';
 import {useLocalDate} from '../../hooks/useLocalDate';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {useStrap} from '../../hooks/useStrap';
+import {usePairedStrap, useStrap} from '../../hooks/useStrap';
 import type {TabScreenProps} from '../../navigation/routes';
-import {loadHomeSummary} from '../../tasks/queries/loadHomeSummary';
-import {HomeActions} from './HomeActions';
-import {LastReadingCard} from './LastReadingCard';
-import {ReadinessRing} from './ReadinessRing';
-import {TrainingGoalCard} from './TrainingGoalCard';
+import {
+  type HomeSummary,
+  loadHomeSummary,
+} from '../../tasks/queries/loadHomeSummary';
+import {BreathingOverview} from './BreathingOverview';
+import {HomeActions, type HomeLayout} from './HomeActions';
+import {ReadinessOverview} from './ReadinessOverview';
+
+function selectLayout(
+  {hasRecords, latestReading, latestSession}: HomeSummary,
+  pairedStrap: Strap | null,
+): HomeLayout {
+  if (!hasRecords) {
+    return 'empty';
+  }
+  return latestSession && !latestReading && !pairedStrap
+    ? 'breathing'
+    : 'readiness';
+}
 
 export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
   const {t} = useLocale();
@@ -27,7 +39,30 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
   const query = useRecordQuery(
     useCallback(store => loadHomeSummary(store, today), [today]),
   );
-  const openTraining = () => navigation.navigate('Training');
+  const pairedStrap = usePairedStrap();
+
+  function renderOverview(summary: HomeSummary) {
+    const layout = selectLayout(summary, pairedStrap);
+    if (layout === 'empty') {
+      return (
+        <CenteredContent>
+          <BreathingIcon />
+          <AppText variant="heading" isCentered>
+            {t('home.empty')}
+          </AppText>
+        </CenteredContent>
+      );
+    }
+    return layout === 'breathing' && summary.latestSession ? (
+      <BreathingOverview
+        summary={summary}
+        latestSession={summary.latestSession}
+        today={today}
+      />
+    ) : (
+      <ReadinessOverview summary={summary} today={today} />
+    );
+  }
 
   return (
     <ScreenLayout
@@ -48,40 +83,10 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>) {
       }
       footer={
         query.status === 'loaded' && (
-          <HomeActions hasRecords={query.data.hasRecords} />
+          <HomeActions layout={selectLayout(query.data, pairedStrap)} />
         )
       }>
-      <QueryView query={query}>
-        {summary =>
-          summary.hasRecords ? (
-            <>
-              <ReadinessRing summary={summary} />
-              <StatRow>
-                <LastReadingCard
-                  reading={summary.latestReading}
-                  today={today}
-                />
-                <StreakCard
-                  streakDays={summary.trainingProgress.streakDays}
-                  onPress={openTraining}
-                />
-              </StatRow>
-              <TrainingGoalCard
-                trainingProgress={summary.trainingProgress}
-                onPress={openTraining}
-              />
-              <ExplanationButton terms={['rmssd', 'baseline']} />
-            </>
-          ) : (
-            <CenteredContent>
-              <BreathingIcon />
-              <AppText variant="heading" isCentered>
-                {t('home.empty')}
-              </AppText>
-            </CenteredContent>
-          )
-        }
-      </QueryView>
+      <QueryView query={query}>{renderOverview}</QueryView>
     </ScreenLayout>
   );
 }

@@ -21,6 +21,7 @@ export function SessionPlayerScreen({
   return (
     <SessionPlayer
       session={session}
+      isDimmable
 
       onSaved={sessionId => navigation.replace('SessionSummary', {sessionId})}>
       {isStrapUsed && <CoherencePanel swingTracker={session.swingTracker} />}

@@ -1,5 +1,7 @@
+import {useCallback} from 'react';
 import {Button} from '../../components/controls/Button';
 import {UnsavedDataDialog} from '../../components/feedback/ExitDialog';
+import {QueryView} from '../../components/feedback/QueryView';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {
   AnnotationErrorNotice,
@@ -9,7 +11,10 @@ import {SessionReport} from '../../components/records/SessionReport';
 import {useAnnotationWriter} from '../../contexts/EditorContext';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useCloseScreen, useExitGuard} from '../../hooks/useExitGuard';
+import {useRecordQuery} from '../../hooks/useRecordQuery';
 import type {StackScreenProps} from '../../navigation/routes';
+import {loadSessionDetail} from '../../tasks/queries/loadSessionDetail';
+import {ClosingRing} from './ClosingRing';
 
 export function SessionSummaryScreen({
   route,
@@ -19,6 +24,10 @@ export function SessionSummaryScreen({
   const annotationWriter = useAnnotationWriter();
   const hasWriteFailed = useHasAnnotationWriteFailed();
   const guard = useExitGuard(hasWriteFailed ? 'confirm' : 'allow');
+  const {sessionId} = route.params;
+  const query = useRecordQuery(
+    useCallback(store => loadSessionDetail(store, sessionId), [sessionId]),
+  );
   return (
     <ScreenLayout
       title={t('summary.title')}
@@ -29,7 +38,16 @@ export function SessionSummaryScreen({
           <Button label={t('common.done')} onPress={closeScreen} />
         </>
       }>
-      <SessionReport sessionId={route.params.sessionId} />
+      <QueryView query={query}>
+        {detail =>
+          detail && (
+            <>
+              <ClosingRing detail={detail} />
+              <SessionReport detail={detail} />
+            </>
+          )
+        }
+      </QueryView>
       <UnsavedDataDialog guard={guard} onExit={annotationWriter.clearEdits} />
     </ScreenLayout>
   );

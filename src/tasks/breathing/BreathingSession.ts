@@ -1,6 +1,6 @@
 import type {Cue} from '../../domain/breathing/Cue';
 import type {SessionPlan} from '../../domain/breathing/SessionPlan';
-import type {Settings} from '../../domain/settings/Settings';
+import {getAudibleVolume, type Settings} from '../../domain/settings/Settings';
 import type {RecordStore} from '../../storage/RecordStore';
 import {combineSubscriptions, type Unsubscribe} from '../../utils/Emitter';
 import {ObservableState} from '../../utils/ObservableState';
@@ -23,7 +23,7 @@ type BreathingSessionOptions = {
   >;
 };
 
-type BreathingSessionState = {isMuted: boolean};
+type BreathingSessionState = {isMuted: boolean; isDimmed: boolean};
 
 /**
  * Owns one session. It is the only subscriber that forwards clock, signal and
@@ -36,7 +36,11 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
   private signalTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: BreathingSessionOptions) {
-    super({isMuted: !options.settings.areTonesEnabled});
+    super({
+      isMuted:
+        !options.settings.areTonesEnabled || options.settings.toneVolume === 0,
+      isDimmed: false,
+    });
     this.controller = new BreathingSessionController(options.plan);
     this.swingTracker = new SwingTracker(this.controller);
     this.recorder = new SessionRecorder(
@@ -53,6 +57,7 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
       cuePlayer.loadTones(),
       this.controller.subscribeToCues(cue => this.playCue(cue)),
       this.controller.subscribe(() => this.handleClockChange()),
+      this.recorder.subscribe(() => this.handleSaveStatusChange()),
       signal.subscribe(() => this.updateSignalTimer()),
       signal.subscribeToRrIntervals(rrIntervalsMs =>
         this.swingTracker.addBeats(rrIntervalsMs),
@@ -74,6 +79,10 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
   toggleMute = (): void =>
     this.updateState({isMuted: !this.getState().isMuted});
 
+  startDimming = (): void => this.updateState({isDimmed: true});
+
+  endDimming = (): void => this.updateState({isDimmed: false});
+
   handleInactive = (): void => this.recorder.saveCheckpoint();
 
   handleBackground = (): void => {
@@ -84,6 +93,7 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
   handleForeground = (): void => {
     this.controller.handleForeground();
     this.recorder.saveCheckpoint();
+    this.endDimming();
   };
 
   private handleClockChange(): void {
@@ -101,10 +111,20 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
     }
   }
 
+  private handleSaveStatusChange(): void {
+    if (this.recorder.getState() === 'failed') {
+      this.endDimming();
+    }
+  }
+
   private playCue(cue: Cue): void {
     const {cuePlayer, settings} = this.options;
+    const {isMuted, isDimmed} = this.getState();
+    if (cue === 'completion' && isDimmed) {
+      return;
+    }
     cuePlayer.playCue(cue, {
-      toneVolume: this.getState().isMuted ? 0 : settings.toneVolume,
+      toneVolume: isMuted ? 0 : getAudibleVolume(settings),
       isVibrationEnabled: settings.isVibrationEnabled,
     });
   }

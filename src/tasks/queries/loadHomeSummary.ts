@@ -3,29 +3,53 @@ import {
   isReliableReading,
   type ReadingSummary,
 } from '../../domain/records/Reading';
+import type {Session} from '../../domain/records/Session';
 import {
+  type DateRange,
   getMaxPlausibleDate,
   getSingleDayRange,
+  getTrailingRange,
+  listDates,
   type LocalDate,
 } from '../../domain/time/localDate';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
+import type {DatedValue} from '../../domain/trends/createDateSeries';
 import {
   findLatestReading,
   listReadingsByDate,
 } from '../../storage/readingRepository';
 import {findRecordDateRange} from '../../storage/recordRepository';
 import type {RecordStore} from '../../storage/RecordStore';
+import {findLatestSession} from '../../storage/sessionRepository';
+import {listDailyMinutes} from '../../storage/trendRepository';
 import {loadReadingAssessment} from './loadReadingAssessment';
 import {loadTrainingProgress} from './loadTrainingProgress';
+
+const WEEK_DAY_COUNT = 7;
 
 export type HomeSummary = {
   hasRecords: boolean;
   trainingProgress: TrainingProgress;
   latestReading: ReadingSummary | null;
+  latestSession: Session | null;
+  /** The whole minutes of breathing on each of the last 7 dates; today is last. */
+  dailyMinutes: DatedValue[];
   hasReadingToday: boolean;
   /** The assessment of today's latest good or fair reading. */
   todayAssessment: ReadingAssessment | null;
 };
+
+async function loadDailyMinutes(
+  store: RecordStore,
+  range: DateRange,
+): Promise<DatedValue[]> {
+  const totals = await listDailyMinutes(store, range);
+  return listDates(range).map(localDate => {
+    const total = totals.find(sample => sample.localDate === localDate);
+    // Rounds down, as the training goal does, but never shows a session as 0.
+    return {localDate, value: total ? Math.max(Math.floor(total.value), 1) : 0};
+  });
+}
 
 export async function loadHomeSummary(
   store: RecordStore,
@@ -40,6 +64,11 @@ export async function loadHomeSummary(
     hasRecords: (await findRecordDateRange(store)) !== null,
     trainingProgress: await loadTrainingProgress(store, today),
     latestReading: await findLatestReading(store, getMaxPlausibleDate(today)),
+    latestSession: await findLatestSession(store, getMaxPlausibleDate(today)),
+    dailyMinutes: await loadDailyMinutes(
+      store,
+      getTrailingRange(today, WEEK_DAY_COUNT),
+    ),
     hasReadingToday: todayReadings.length > 0,
     todayAssessment: reliableReading
       ? await loadReadingAssessment(store, reliableReading)

@@ -128,6 +128,14 @@ describe('cues', () => {
     expect(services.tonePlayer.getPlayedCues()).toEqual(['inhale', 'exhale']);
   });
 
+  it('starts muted at a volume of 0, and is audible once unmuted', async () => {
+    const {services} = await startBox({toneVolume: 0});
+    await pressButton('Unmute tones');
+    await advanceSeconds(4);
+
+    expect(services.tonePlayer.playbacks).toEqual([{cue: 'hold', volume: 0.7}]);
+  });
+
   it('does not vibrate by default', async () => {
     const {services} = await startBox();
 

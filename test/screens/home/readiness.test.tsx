@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {advanceSeconds, suspendAppUntil} from '../support/clock';
-import {createDailyReadings} from '../support/records';
-import {renderApp} from '../support/renderApp';
-import {completeReading, pressButton} from '../support/userActions';
+import {advanceSeconds, suspendAppUntil} from '../../support/clock';
+import {createDailyReadings} from '../../support/records';
+import {renderApp} from '../../support/renderApp';
+import {completeReading, pressButton} from '../../support/userActions';
 
 const BASELINE = createDailyReadings([48, 50, 52, 50, 50]);
 const READY_TODAY = {time: '2027-01-04T06:15', rmssdMs: 55};

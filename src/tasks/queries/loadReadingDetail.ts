@@ -1,11 +1,9 @@
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
 import type {Annotation} from '../../domain/records/Annotation';
 import type {Reading} from '../../domain/records/Reading';
-import type {Session} from '../../domain/records/Session';
 import {findTags} from '../../storage/annotationRepository';
 import {findReading} from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
-import {findSession} from '../../storage/sessionRepository';
 import {loadReadingAssessment} from './loadReadingAssessment';
 
 type ReadingDetail = {
@@ -13,8 +11,6 @@ type ReadingDetail = {
   assessment: ReadingAssessment;
   annotation: Annotation;
 };
-
-export type SessionDetail = {session: Session; annotation: Annotation};
 
 export async function loadReadingDetail(
   store: RecordStore,
@@ -26,19 +22,6 @@ export async function loadReadingDetail(
       reading,
       assessment: await loadReadingAssessment(store, reading),
       annotation: {tags: await findTags(store, readingId), note: reading.note},
-    }
-  );
-}
-
-export async function loadSessionDetail(
-  store: RecordStore,
-  sessionId: string,
-): Promise<SessionDetail | null> {
-  const session = await findSession(store, sessionId);
-  return (
-    session && {
-      session,
-      annotation: {tags: await findTags(store, sessionId), note: session.note},
     }
   );
 }

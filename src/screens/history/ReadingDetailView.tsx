@@ -3,9 +3,9 @@ import {QueryView} from '../../components/feedback/QueryView';
 import {AnnotationEditor} from '../../components/records/AnnotationEditor';
 import {ReadingReport} from '../../components/records/ReadingReport';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {loadReadingDetail} from '../../tasks/queries/loadRecordDetail';
+import {loadReadingDetail} from '../../tasks/queries/loadReadingDetail';
 
-export function ReadingDetail({readingId}: {readingId: string}) {
+export function ReadingDetailView({readingId}: {readingId: string}) {
   const query = useRecordQuery(
     useCallback(store => loadReadingDetail(store, readingId), [readingId]),
   );
