@@ -1,5 +1,10 @@
 export type SqlValue = string | number | null;
 
+/** `Fields` as SQLite returns it, with 0 or 1 for each boolean. */
+export type SqlRow<Fields> = {
+  [Key in keyof Fields]: Fields[Key] extends boolean ? number : Fields[Key];
+};
+
 /** One SQL statement and its bound parameters. */
 export type SqlCommand = [sql: string, params: SqlValue[]];
 

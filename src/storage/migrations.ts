@@ -76,6 +76,13 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       bestPaceBpm REAL
     )`,
   ],
+  [
+    'ALTER TABLE readings ADD COLUMN isExcludedFromBaseline INTEGER NOT NULL DEFAULT 0',
+    `UPDATE readingDraft
+     SET draftJson = json_set(draftJson, '$.reading.isExcludedFromBaseline', json('false'))
+     WHERE json_valid(draftJson)`,
+    'CREATE INDEX sessionsByMode ON sessions (mode, startedAtEpochMs)',
+  ],
 ];
 
 /** Applies each pending migration in a transaction of its own. */

@@ -11,6 +11,7 @@ import type {RecordStore} from './RecordStore';
 import {
   createUpsertCommand,
   type SqlCommand,
+  type SqlRow,
   type SqlValue,
 } from './SqlDatabase';
 
@@ -21,7 +22,7 @@ const EMPTY_SERIES: ReadingSeries = {
   artefactIndexes: [],
 };
 
-type ReadingRow = Omit<ReadingSummary, 'shortened'> & {shortened: number};
+type ReadingRow = SqlRow<ReadingSummary>;
 
 /** `clauses` is the SQL after FROM; the table has the alias `record`. */
 export async function selectReadings(
@@ -33,7 +34,11 @@ export async function selectReadings(
     `SELECT * FROM readings AS record ${clauses}`,
     params,
   );
-  return rows.map(row => ({...row, shortened: row.shortened === 1}));
+  return rows.map(row => ({
+    ...row,
+    shortened: row.shortened === 1,
+    isExcludedFromBaseline: row.isExcludedFromBaseline === 1,
+  }));
 }
 
 /** A missing or invalid series becomes `EMPTY_SERIES`, so that the summary stays readable. */
@@ -104,6 +109,16 @@ export function createSetReadinessCommand(
   readiness: Readiness,
 ): SqlCommand {
   return ['UPDATE readings SET readiness = ? WHERE id = ?', [readiness, id]];
+}
+
+export function createSetExclusionCommand(
+  id: string,
+  isExcludedFromBaseline: boolean,
+): SqlCommand {
+  return [
+    'UPDATE readings SET isExcludedFromBaseline = ? WHERE id = ?',
+    [Number(isExcludedFromBaseline), id],
+  ];
 }
 
 export function createDeleteReadingCommands(id: string): SqlCommand[] {

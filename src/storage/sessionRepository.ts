@@ -4,10 +4,11 @@ import type {RecordStore} from './RecordStore';
 import {
   createUpsertCommand,
   type SqlCommand,
+  type SqlRow,
   type SqlValue,
 } from './SqlDatabase';
 
-type SessionRow = Omit<Session, 'sensorUsed'> & {sensorUsed: number};
+type SessionRow = SqlRow<Session>;
 
 /** `clauses` is the SQL after FROM; the table has the alias `record`. */
 export async function selectSessions(

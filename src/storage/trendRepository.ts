@@ -1,3 +1,4 @@
+import {BASELINE_ELIGIBLE_SQL} from '../domain/records/Reading';
 import type {DateRange} from '../domain/time/localDate';
 import type {HourTotal, TagTotal} from '../domain/trends/compareRmssdGroups';
 import type {DatedValue} from '../domain/trends/createDateSeries';
@@ -7,7 +8,7 @@ export function listHourTotals(store: RecordStore): Promise<HourTotal[]> {
   return store.selectRows(
     `SELECT localHour, COUNT(*) AS readingCount, SUM(rmssdMs) AS rmssdSumMs
      FROM readings
-     WHERE qualityGrade != 'poor'
+     WHERE ${BASELINE_ELIGIBLE_SQL}
      GROUP BY localHour`,
   );
 }
@@ -16,9 +17,16 @@ export function listTagTotals(store: RecordStore): Promise<TagTotal[]> {
   return store.selectRows(
     `SELECT kind, value, COUNT(*) AS readingCount, SUM(rmssdMs) AS rmssdSumMs
      FROM tags JOIN readings ON readings.id = tags.recordId
-     WHERE qualityGrade != 'poor'
+     WHERE ${BASELINE_ELIGIBLE_SQL}
      GROUP BY kind, value`,
   );
+}
+
+export async function hasTaggedReading(store: RecordStore): Promise<boolean> {
+  const row = await store.selectFirstRow(
+    "SELECT id FROM tags WHERE recordType = 'reading' LIMIT 1",
+  );
+  return row !== null;
 }
 
 export async function countReadings(store: RecordStore): Promise<number> {
@@ -35,7 +43,7 @@ export function listRmssdSamples(
   return store.selectRows(
     `SELECT localDate, rmssdMs AS value
      FROM readings
-     WHERE localDate BETWEEN ? AND ? AND qualityGrade != 'poor'
+     WHERE localDate BETWEEN ? AND ? AND ${BASELINE_ELIGIBLE_SQL}
      ORDER BY localDate`,
     [startDate, endDate],
   );

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
-import {isReliableReading, type Reading} from '../../domain/records/Reading';
+import {isBaselineEligible, type Reading} from '../../domain/records/Reading';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
 import {AppText} from '../AppText';
@@ -27,7 +27,7 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
   const {t, formatDateTime, formatMs, formatNumber} = useLocale();
   return (
     <>
-      {!isReliableReading(reading) && (
+      {!isBaselineEligible(reading) && (
         <Card role="alert">
           <Row>
             <Icon name="alert-outline" color="error" />

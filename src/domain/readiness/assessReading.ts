@@ -1,33 +1,21 @@
-import {
-  isReliableReading,
-  type Position,
-  type ReadingSummary,
-} from '../records/Reading';
-import {
-  calculateReadiness,
-  calculateReadinessThresholds,
-  type Readiness,
-} from './calculateReadiness';
-
-export const BASELINE_WINDOW_MS = 30 * 24 * 60 * 60 * 1000;
-
-type AssessedFields = Pick<
-  ReadingSummary,
-  'startedAtEpochMs' | 'lnRmssd' | 'qualityGrade' | 'position'
->;
+import type {Position, ReadingSummary} from '../records/Reading';
+import {calculateRmssdBand, type RmssdBand, selectBaseline} from './baseline';
+import {calculateReadiness, type Readiness} from './calculateReadiness';
+import {findDeviations, type ReadingDeviations} from './findDeviations';
 
 /** The comparison of one reading with its baseline. */
 export type ReadingAssessment = {
   readiness: Readiness;
   baselineReadingCount: number;
-  /** Mean ± 0.5 SD as RMSSD; null while `readiness` is 'none'. */
-  band: {lowMs: number; highMs: number} | null;
+  /** null while `readiness` is 'none'. */
+  band: RmssdBand | null;
+  deviations: ReadingDeviations | null;
   /** The mode of `position` in the baseline; `reading.position` on a tie. */
   mostFrequentPosition: Position;
 };
 
 function findMostFrequentPosition(
-  baseline: readonly AssessedFields[],
+  baseline: readonly ReadingSummary[],
   readingPosition: Position,
 ): Position {
   const counts: Record<Position, number> = {lying: 0, sitting: 0, standing: 0};
@@ -41,26 +29,20 @@ function findMostFrequentPosition(
   );
 }
 
-/** The baseline is the good and fair `candidates` of the 30 × 24 h before `reading`. */
+/** Compares `reading` with its baseline, which `selectBaseline` takes from `candidates`. */
 export function assessReading(
-  reading: AssessedFields,
-  candidates: readonly AssessedFields[],
+  reading: ReadingSummary,
+  candidates: readonly ReadingSummary[],
 ): ReadingAssessment {
-  const baseline = candidates.filter(candidate => {
-    const ageMs = reading.startedAtEpochMs - candidate.startedAtEpochMs;
-    return (
-      isReliableReading(candidate) && ageMs > 0 && ageMs <= BASELINE_WINDOW_MS
-    );
-  });
-  const lnRmssdValues = baseline.map(({lnRmssd}) => lnRmssd);
-  const thresholds = calculateReadinessThresholds(lnRmssdValues);
+  const baseline = selectBaseline(candidates, reading.startedAtEpochMs);
   return {
-    readiness: calculateReadiness(reading.lnRmssd, lnRmssdValues),
+    readiness: calculateReadiness(
+      reading.lnRmssd,
+      baseline.map(({lnRmssd}) => lnRmssd),
+    ),
     baselineReadingCount: baseline.length,
-    band: thresholds && {
-      lowMs: Math.exp(thresholds.minGreenLnRmssd),
-      highMs: Math.exp(thresholds.maxBandLnRmssd),
-    },
+    band: calculateRmssdBand(baseline),
+    deviations: findDeviations(reading, baseline),
     mostFrequentPosition: findMostFrequentPosition(baseline, reading.position),
   };
 }

@@ -7,13 +7,15 @@ export type Readiness = ReadinessLight | 'none';
 export const MIN_BASELINE_READING_COUNT = 5;
 
 // Exceeds the floating-point error of the mean, so that equal values are green.
-const COMPARISON_TOLERANCE = 1e-9;
+export const COMPARISON_TOLERANCE = 1e-9;
 
 /** Bounds in `lnRmssd`. The baseline band spans `minGreenLnRmssd` to `maxBandLnRmssd`. */
 type ReadinessThresholds = {
   minAmberLnRmssd: number;
   minGreenLnRmssd: number;
   maxBandLnRmssd: number;
+  /** A higher value is an outlier, although it is green. */
+  maxTypicalLnRmssd: number;
 };
 
 /** Returns null for fewer than `MIN_BASELINE_READING_COUNT` values. */
@@ -29,6 +31,7 @@ export function calculateReadinessThresholds(
     minAmberLnRmssd: baselineMean - 1.5 * standardDeviation,
     minGreenLnRmssd: baselineMean - 0.5 * standardDeviation,
     maxBandLnRmssd: baselineMean + 0.5 * standardDeviation,
+    maxTypicalLnRmssd: baselineMean + 2 * standardDeviation,
   };
 }
 

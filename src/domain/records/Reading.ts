@@ -20,6 +20,7 @@ export type Reading = RecordTime &
     gapIndexes: number[];
     readiness: Readiness;
     shortened: boolean;
+    isExcludedFromBaseline: boolean;
     sensorId: string;
     note: string;
   };
@@ -32,9 +33,14 @@ export type ReadingSeries = Pick<
 /** A reading without its per-beat arrays, as list queries return it. */
 export type ReadingSummary = Omit<Reading, keyof ReadingSeries>;
 
-/** Poor readings are stored, but excluded from baselines and averages. */
-export function isReliableReading({
+/** Whether a reading counts in baselines, means and Home's light. */
+export function isBaselineEligible({
   qualityGrade,
-}: Pick<Reading, 'qualityGrade'>): boolean {
-  return qualityGrade !== 'poor';
+  isExcludedFromBaseline,
+}: ReadingSummary): boolean {
+  return qualityGrade !== 'poor' && !isExcludedFromBaseline;
 }
+
+/** `isBaselineEligible` as an SQL condition, for aggregates over all history. */
+export const BASELINE_ELIGIBLE_SQL =
+  "qualityGrade != 'poor' AND NOT isExcludedFromBaseline";

@@ -47,6 +47,7 @@ export function createReading({
     ...analysis,
     durationSec: Math.round(recordedMs / 1000),
     readiness: 'none',
+    isExcludedFromBaseline: false,
     note: '',
   };
 }

@@ -49,6 +49,7 @@ export const READING_SUMMARY_SCHEMA = v.object({
   hrMin: COUNT_SCHEMA,
   readiness: v.picklist([...READINESS_LIGHTS, 'none']),
   shortened: v.boolean(),
+  isExcludedFromBaseline: v.boolean(),
   sensorId: v.string(),
 }) satisfies v.GenericSchema<ReadingSummary>;
 

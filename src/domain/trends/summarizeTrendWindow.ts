@@ -1,6 +1,6 @@
 import {calculateMean} from '../../utils/math';
 import type {ReadinessLight} from '../readiness/calculateReadiness';
-import {isReliableReading, type ReadingSummary} from '../records/Reading';
+import {isBaselineEligible, type ReadingSummary} from '../records/Reading';
 import type {DateRange} from '../time/localDate';
 import {
   createDateSeries,
@@ -38,7 +38,7 @@ export function summarizeTrendWindow(
   const readinessSamples: DatedValue[] = [];
   const lightCounts = {green: 0, amber: 0, red: 0};
   for (const {localDate, rmssdMs, hrMean, readiness} of readings.filter(
-    isReliableReading,
+    isBaselineEligible,
   )) {
     rmssdSamples.push({localDate, value: rmssdMs});
     heartRateSamples.push({localDate, value: hrMean});

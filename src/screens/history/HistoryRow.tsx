@@ -4,7 +4,7 @@ import {ListRow} from '../../components/controls/ListRow';
 import {ReadinessShape} from '../../components/readiness/ReadinessShape';
 import {useLocale} from '../../contexts/LocaleContext';
 import {listTags} from '../../domain/records/Annotation';
-import {isReliableReading} from '../../domain/records/Reading';
+import {isBaselineEligible} from '../../domain/records/Reading';
 import {getSessionKind} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
@@ -43,7 +43,7 @@ function HistoryRowView({
     );
   }
 
-  const isPoor = !isReliableReading(record);
+  const isPoor = !isBaselineEligible(record);
   const light = isPoor || record.readiness === 'none' ? null : record.readiness;
   return (
     <ListRow

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StatCard} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
 import {
-  isReliableReading,
+  isBaselineEligible,
   type ReadingSummary,
 } from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
@@ -40,7 +40,7 @@ export function LastReadingCard({reading, today}: Props) {
       }
       label={joinDetails(
         t('home.lastReading', {time: startedAtText}),
-        !isReliableReading(reading) && t('result.poorSignalShort'),
+        !isBaselineEligible(reading) && t('result.poorSignalShort'),
       )}
     />
   );

@@ -3,7 +3,7 @@ import type {TaggedReading} from '../../domain/export/ExportData';
 import type {QualityGrade} from '../../domain/hrv/quality';
 import type {Readiness} from '../../domain/readiness/calculateReadiness';
 import {listTags} from '../../domain/records/Annotation';
-import {isReliableReading} from '../../domain/records/Reading';
+import {isBaselineEligible} from '../../domain/records/Reading';
 import {getSessionKind, type Session} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import type {Localization} from '../../i18n/createLocalization';
@@ -29,7 +29,7 @@ export function createSummaryTable(
   readings: readonly TaggedReading[],
   {t, formatNumber}: Localization,
 ): ReportTable {
-  const reliableReadings = readings.filter(isReliableReading);
+  const reliableReadings = readings.filter(isBaselineEligible);
   const rows = METRIC_COLUMNS.map(({key, field}) => {
     const values = reliableReadings.map(reading => reading[field]);
     const cells =

@@ -1,6 +1,6 @@
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
 import {
-  isReliableReading,
+  isBaselineEligible,
   type ReadingSummary,
 } from '../../domain/records/Reading';
 import type {Session} from '../../domain/records/Session';
@@ -59,7 +59,7 @@ export async function loadHomeSummary(
     store,
     getSingleDayRange(today),
   );
-  const reliableReading = todayReadings.filter(isReliableReading).at(-1);
+  const reliableReading = todayReadings.filter(isBaselineEligible).at(-1);
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,
     trainingProgress: await loadTrainingProgress(store, today),

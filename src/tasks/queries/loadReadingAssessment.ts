@@ -1,8 +1,8 @@
 import {
   assessReading,
-  BASELINE_WINDOW_MS,
   type ReadingAssessment,
 } from '../../domain/readiness/assessReading';
+import {BASELINE_WINDOW_MS} from '../../domain/readiness/baseline';
 import type {ReadingSummary} from '../../domain/records/Reading';
 import {listReadingsByTime} from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';

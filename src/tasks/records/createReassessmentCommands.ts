@@ -1,8 +1,6 @@
 import {extent} from 'simple-statistics';
-import {
-  assessReading,
-  BASELINE_WINDOW_MS,
-} from '../../domain/readiness/assessReading';
+import {assessReading} from '../../domain/readiness/assessReading';
+import {BASELINE_WINDOW_MS} from '../../domain/readiness/baseline';
 import type {ReadingSummary} from '../../domain/records/Reading';
 import {
   createSetReadinessCommand,
