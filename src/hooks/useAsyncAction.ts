@@ -4,10 +4,13 @@ import {logError} from '../utils/logError';
 type ActionState<Failure> =
   {status: 'idle' | 'pending'} | ({status: 'failed'} & Failure);
 
+export type AsyncActionState = ActionState<{retryAction: () => void}>;
+
 type AsyncAction<Args extends unknown[]> = ActionState<{
   /** The arguments of the failed call. */
   args: Args;
   retryAction: () => void;
+  clearFailure: () => void;
 }> & {
   runAction: (...args: Args) => Promise<void>;
 };
@@ -41,6 +44,11 @@ export function useAsyncAction<Args extends unknown[]>(
 
   // `retryAction` is created per render, so that it saves edits made after the failure.
   return state.status === 'failed'
-    ? {...state, runAction, retryAction: () => runAction(...state.args)}
+    ? {
+        ...state,
+        runAction,
+        retryAction: () => runAction(...state.args),
+        clearFailure: () => setState({status: 'idle'}),
+      }
     : {status: state.status, runAction};
 }

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Tag} from '../domain/records/Annotation';
-import {MISSING_VALUE} from './textFormat';
+import type {ReadingSummary} from '../domain/records/Reading';
+import {joinDetails, MISSING_VALUE} from './textFormat';
 
 type FractionDigits = 0 | 1;
 
@@ -82,6 +83,15 @@ export function createFormatters(
     formatWeekday: createDateFormatter({weekday: 'short'}),
     formatMonthDay: createDateFormatter({month: 'short', day: 'numeric'}),
     formatMonthYear: createDateFormatter({year: 'numeric', month: 'short'}),
+    /** Names why `isBaselineEligible` is false; empty when it is true. */
+    formatExclusionReason: ({
+      qualityGrade,
+      isExcludedFromBaseline,
+    }: ReadingSummary): string =>
+      joinDetails(
+        qualityGrade === 'poor' && t('result.poorSignalShort'),
+        isExcludedFromBaseline && t('result.excluded'),
+      ),
     formatTag: ({kind, value}: Tag): string =>
       t('tags.label', {
         kind: t(`tags.kinds.${kind}`),

@@ -84,9 +84,11 @@ test('loads older records as History scrolls', async ({page, preview}) => {
   }).toPass({intervals: [200], timeout: 60_000});
 });
 
-test('draws the three trend charts', async ({page, preview}) => {
+test('draws the two trend charts', async ({page, preview}) => {
   await preview.openApp('?historyDayCount=30');
   await preview.pressControl('tab', 'Trends');
 
-  await expect(page.getByRole('img').locator('svg')).toHaveCount(3);
+  await expect(
+    page.getByRole('img', {name: /: from /}).locator('svg'),
+  ).toHaveCount(2);
 });

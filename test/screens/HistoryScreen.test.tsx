@@ -153,7 +153,7 @@ describe('deletion', () => {
     await pressButton('Back');
 
     expect(
-      screen.getByLabelText('All readings, 50 ms, 3 readings'),
+      screen.getByLabelText('Morning, 50 ms, 3 readings'),
     ).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import {findDraft} from '../../src/storage/draftRepository';
 import {failAllWrites, failNextWrite} from '../fakes/createInMemoryDatabase';
 import {advanceSeconds} from '../support/clock';
 import {createRepeatingScenario} from '../support/createRepeatingScenario';
+import {InjectedError} from '../support/InjectedError';
 import {createDailyReadings, listStoredReadings} from '../support/records';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import {
@@ -226,5 +227,39 @@ describe('draft', () => {
     expect(
       screen.getByText('Start breathing, or pair a strap to measure HRV'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('"Share beat intervals"', () => {
+  it('names the file by the start of the recording', async () => {
+    const {services} = await openResult();
+    await pressButton('Share beat intervals');
+
+    expect(services.fileExporter.sharedFiles).toMatchObject([
+      {path: '2027-01-04 07-00-11.txt', mimeType: 'text/plain'},
+    ]);
+  });
+
+  it('writes the raw intervals of a stored reading, one per line', async () => {
+    const {services} = await renderApp({
+      readings: [{rrRaw: [800, 2500, 850], rrClean: [800, 825, 850]}],
+    });
+    await pressButton(/^RMSSD/);
+    await pressButton('Share beat intervals');
+
+    expect(services.fileExporter.sharedFiles[0].content).toBe(
+      '800\n2500\n850\n',
+    );
+  });
+
+  it('offers Retry after a failure', async () => {
+    const {services} = await openResult();
+    services.fileExporter.writeTextFile.mockRejectedValueOnce(
+      new InjectedError('ENOSPC'),
+    );
+    await pressButton('Share beat intervals');
+    await pressButton('Retry');
+
+    expect(services.fileExporter.sharedFiles).toHaveLength(1);
   });
 });

@@ -1,12 +1,12 @@
-import {LineChart, type LineChartProps} from 'react-native-chart-kit/v2';
+import {LineChart} from 'react-native-chart-kit/v2';
 import {extent} from 'simple-statistics';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import type {RmssdBand} from '../../domain/readiness/baseline';
 import {parseLocalDate} from '../../domain/time/localDate';
 import type {DateSeries} from '../../domain/trends/createDateSeries';
 import type {Colors} from '../../theme/colors';
 import {createChartTheme} from '../../theme/createChartTheme';
-import {AppText} from '../AppText';
 import {ChartFrame} from './ChartFrame';
 import {getAxisDomain} from './getAxisDomain';
 
@@ -15,16 +15,17 @@ const Y_AXIS_STEP = 5;
 // Labels of a longer series show the year instead of the day.
 const MAX_DAY_LABEL_DAY_COUNT = 300;
 
-type Props = Pick<
-  LineChartProps<DateSeries['points'][number]>,
-  'yDomain' | 'formatYLabel'
-> & {
+export const BAND_OPACITY = 0.2;
+
+type Props = {
   title: string;
+  /** Must have at least one value. */
   series: DateSeries;
-  /** Formats the minimum and maximum in the text summary. */
+  /** Formats the values in the text summary. */
   formatValue: (value: number) => string;
-  /** Replaces a series that has no value. */
-  emptyMessage?: string;
+  /** Draws the line through `rollingMean` instead of through the dots. */
+  hasRollingMean?: boolean;
+  band?: RmssdBand | null;
   /** Overrides the current theme. */
   colors?: Colors;
 };
@@ -33,21 +34,13 @@ export function DateLineChart({
   title,
   series,
   formatValue,
-  emptyMessage,
+  hasRollingMean,
+  band,
   colors,
-  ...axisProps
 }: Props) {
   const {t, formatMonthDay, formatMonthYear, formatNumber} = useLocale();
   const theme = useTheme();
   const values = series.points.flatMap(({value}) => value ?? []);
-  if (values.length === 0) {
-    return (
-      <AppText variant="label" color="textSecondary">
-        {emptyMessage ?? t('trends.noData')}
-      </AppText>
-    );
-  }
-
   const chartColors = colors ?? theme.colors;
   const [min, max] = extent(values);
   const summary = t('chart.summary', {
@@ -59,31 +52,63 @@ export function DateLineChart({
     series.points.length * series.daysPerPoint > MAX_DAY_LABEL_DAY_COUNT
       ? formatMonthYear
       : formatMonthDay;
+  const plottedValues = [
+    ...values,
+    ...(hasRollingMean
+      ? series.points.flatMap(({rollingMean}) => rollingMean ?? [])
+      : []),
+    ...(band ? [band.lowMs, band.highMs] : []),
+  ];
+  const {primary, textSecondary, accent} = chartColors;
+  const dot = {radius: 2.5, strokeWidth: 0};
+
   return (
     <ChartFrame summary={summary} height={CHART_HEIGHT}>
       {width => (
         <LineChart
           data={series.points}
           xKey="localDate"
-          series={[
-            {
-              yKey: 'value',
-              strokeWidth: 2,
-              dot: {radius: 2.5, fill: chartColors.primary, strokeWidth: 0},
-            },
-          ]}
+          series={
+            hasRollingMean
+              ? [
+                  {
+                    yKey: 'value',
+                    strokeOpacity: 0,
+                    dot: {...dot, fill: textSecondary},
+                  },
+                  {
+                    yKey: 'rollingMean',
+                    color: primary,
+                    strokeWidth: 2,
+                    dot: false,
+                  },
+                ]
+              : [{yKey: 'value', strokeWidth: 2, dot: {...dot, fill: primary}}]
+          }
+          referenceBands={
+            band
+              ? [
+                  {
+                    y1: band.lowMs,
+                    y2: band.highMs,
+                    color: accent,
+                    opacity: BAND_OPACITY,
+                  },
+                ]
+              : []
+          }
+          legend={false}
           width={width}
           height={CHART_HEIGHT}
           theme={createChartTheme(chartColors)}
           showHorizontalGridLines
           labelStrategy="skip"
-          yDomain={getAxisDomain(min, max, Y_AXIS_STEP)}
+          yDomain={getAxisDomain(...extent(plottedValues), Y_AXIS_STEP)}
           formatXLabel={localDate =>
             formatDateLabel(parseLocalDate(String(localDate)))
           }
           formatYLabel={value => formatNumber(value)}
           accessibilityLabel={summary}
-          {...axisProps}
         />
       )}
     </ChartFrame>

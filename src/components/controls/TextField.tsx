@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
-  multiline: {height: 88, textAlignVertical: 'top'},
+  multiline: {maxHeight: 120, textAlignVertical: 'top'},
 });

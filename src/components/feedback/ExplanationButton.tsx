@@ -7,6 +7,7 @@ import {LinkButton} from '../controls/LinkButton';
 import {Dialog} from './Dialog';
 
 type ExplainedTerm =
+  | 'lights'
   | 'rmssd'
   | 'sdnn'
   | 'quality'

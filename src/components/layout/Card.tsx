@@ -50,7 +50,14 @@ export function Card({
   );
 }
 
+/** Separates the rows of a `Card`. */
+export function Divider() {
+  const {colors} = useTheme();
+  return <View style={[styles.divider, {backgroundColor: colors.track}]} />;
+}
+
 const styles = StyleSheet.create({
+  divider: {height: 1},
   card: {
     borderRadius: CORNER_RADIUS,
     boxShadow: CARD_SHADOW,

@@ -1,18 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import type {RmssdBand} from '../../domain/readiness/baseline';
 import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 
 const MARKER_SIZE = 20;
-const MARKER_LABEL_WIDTH = 72;
 const TRACK_HEIGHT = 10;
 const MIN_MARGIN_MS = 5;
 
-type Props = {rmssdMs: number; lowMs: number; highMs: number};
+type Props = RmssdBand & {rmssdMs: number; fractionDigits: 0 | 1};
 
 /** Plots `rmssdMs` against the baseline band on a horizontal scale. */
-export function BaselineBand({rmssdMs, lowMs, highMs}: Props) {
+export function BaselineBand({rmssdMs, lowMs, highMs, fractionDigits}: Props) {
   const {t, formatMs, formatNumber} = useLocale();
   const {colors} = useTheme();
   const minMs = Math.min(rmssdMs, lowMs);
@@ -36,22 +36,21 @@ export function BaselineBand({rmssdMs, lowMs, highMs}: Props) {
             ]}
           />
         </View>
-        <View style={[styles.marker, {left: `${getPercent(rmssdMs)}%`}]}>
-          <AppText variant="captionBold" isCentered>
-            {formatNumber(rmssdMs)}
-          </AppText>
-          <View
-            style={[
-              styles.dot,
-              {backgroundColor: colors.text, borderColor: colors.surface},
-            ]}
-          />
-        </View>
+        <View
+          style={[
+            styles.marker,
+            {
+              left: `${getPercent(rmssdMs)}%`,
+              backgroundColor: colors.text,
+              borderColor: colors.surface,
+            },
+          ]}
+        />
       </View>
       <AppText variant="label" color="textSecondary" isCentered>
         {t('result.baselineBand', {
-          low: formatNumber(lowMs),
-          high: formatMs(highMs),
+          low: formatNumber(lowMs, fractionDigits),
+          high: formatMs(highMs, fractionDigits),
         })}
       </AppText>
     </View>
@@ -69,11 +68,7 @@ const styles = StyleSheet.create({
   },
   band: {height: TRACK_HEIGHT, minWidth: 2},
   marker: {
-    width: MARKER_LABEL_WIDTH,
-    marginLeft: -MARKER_LABEL_WIDTH / 2,
-    alignItems: 'center',
-  },
-  dot: {
+    marginLeft: -MARKER_SIZE / 2,
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     borderRadius: MARKER_SIZE / 2,

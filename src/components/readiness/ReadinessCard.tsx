@@ -2,31 +2,40 @@ import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
 import {MIN_BASELINE_READING_COUNT} from '../../domain/readiness/calculateReadiness';
-import type {ReadingSummary} from '../../domain/records/Reading';
-import {SPACING} from '../../theme/layoutTokens';
+import {
+  isBaselineEligible,
+  type ReadingSummary,
+} from '../../domain/records/Reading';
+import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {BaselineBand} from './BaselineBand';
+import {ContextLine, DeviationLines, getAdviceKey} from './ReadinessAdvice';
 import {ReadinessShape} from './ReadinessShape';
+import {roundForDisplay} from './roundForDisplay';
 
 type Props = {reading: ReadingSummary; assessment: ReadingAssessment};
 
 export function ReadinessCard({reading, assessment}: Props) {
-  const {t} = useLocale();
-  const {readiness, baselineReadingCount, band, mostFrequentPosition} =
+  const {t, formatMs, formatNumber} = useLocale();
+  const {readiness, baselineReadingCount, deviations, mostFrequentPosition} =
     assessment;
+  const {rmssdMs, band, fractionDigits} = roundForDisplay(
+    reading.rmssdMs,
+    assessment,
+  );
   const hasLight = readiness !== 'none';
   return (
     <Card>
-      <Row accessible style={styles.header}>
+      <Row style={styles.header}>
         {hasLight ? (
           <ReadinessShape light={readiness} size={30} />
         ) : (
           <Icon name="progress-clock" size={30} color="accent" />
         )}
-        <View style={styles.text}>
+        <View accessible style={styles.text}>
           <AppText variant="heading">
             {hasLight
               ? t(`readiness.${readiness}.word`)
@@ -41,8 +50,41 @@ export function ReadinessCard({reading, assessment}: Props) {
               : t('readiness.buildingHint')}
           </AppText>
         </View>
+        <View
+          accessible
+          aria-label={`${t('explanations.rmssd.title')}, ${formatMs(rmssdMs, fractionDigits)}`}
+          style={styles.rmssd}>
+          <AppText
+            variant="headline"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
+            {formatNumber(rmssdMs, fractionDigits)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
+            {t('result.rmssdUnit')}
+          </AppText>
+        </View>
       </Row>
-      {band && <BaselineBand rmssdMs={reading.rmssdMs} {...band} />}
+      {band && (
+        <BaselineBand
+          rmssdMs={rmssdMs}
+          fractionDigits={fractionDigits}
+          {...band}
+        />
+      )}
+      {hasLight && isBaselineEligible(reading) && (
+        <AppText variant="label">
+          {t(getAdviceKey(readiness, deviations))}
+        </AppText>
+      )}
+      {deviations && (
+        <DeviationLines reading={reading} deviations={deviations} />
+      )}
+      {reading.isExcludedFromBaseline && (
+        <ContextLine icon="minus-circle-outline" text={t('result.excluded')} />
+      )}
       {mostFrequentPosition !== reading.position && (
         <AppText variant="label" color="textSecondary">
           {t('result.positionDiffers', {
@@ -54,4 +96,8 @@ export function ReadinessCard({reading, assessment}: Props) {
   );
 }
 
-const styles = StyleSheet.create({header: {gap: SPACING.md}, text: {flex: 1}});
+const styles = StyleSheet.create({
+  header: {gap: SPACING.md},
+  text: {flex: 1},
+  rmssd: {alignItems: 'flex-end'},
+});

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {
   type Annotation,
@@ -19,13 +20,15 @@ export function AnnotationForm({annotation: {tags, note}, onChange}: Props) {
   const {t} = useLocale();
   const lengthKey = note.length < MAX_NOTE_LENGTH ? 'length' : 'limitReached';
   return (
-    <Card>
-      <TagPicker
-        selectedTags={tags}
-        onPress={tag => onChange({note, tags: toggleTag(tags, tag)})}
-      />
+    <Card title={t('tags.title')}>
+      <View>
+        <TagPicker
+          selectedTags={tags}
+          onPress={tag => onChange({note, tags: toggleTag(tags, tag)})}
+        />
+      </View>
       <Row isJustified>
-        <AppText>{t('note.label')}</AppText>
+        <AppText variant="label">{t('note.label')}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t(`note.${lengthKey}`, {length: note.length, max: MAX_NOTE_LENGTH})}
         </AppText>

@@ -1,33 +1,44 @@
-import {View} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
-import {isBaselineEligible, type Reading} from '../../domain/records/Reading';
+import type {Reading} from '../../domain/records/Reading';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
 import {AppText} from '../AppText';
 import {BeatChart} from '../charts/BeatChart';
 import {Button} from '../controls/Button';
+import {SwitchRow} from '../controls/SwitchRow';
 import {ExplanationButton} from '../feedback/ExplanationButton';
 import {Icon} from '../Icon';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {ReadinessCard} from '../readiness/ReadinessCard';
-import {StatCard, StatRow} from '../StatCard';
-
-const HEART_RATE_FIELDS = ['hrMin', 'hrMean', 'hrMax'] as const;
+import {ReadingMetricsCard} from './ReadingMetricsCard';
 
 type Props = {
   reading: Reading;
   assessment: ReadingAssessment;
   /** Offered with the warning of a poor reading. */
   onMeasureAgain?: () => void;
+  onExclusionChange: (isExcludedFromBaseline: boolean) => void;
+  /** The form for the tags and note. */
+  children: ReactNode;
 };
 
-export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
-  const {t, formatDateTime, formatMs, formatNumber} = useLocale();
+export function ReadingReport({
+  reading,
+  assessment,
+  onMeasureAgain,
+  onExclusionChange,
+  children,
+}: Props) {
+  const {t, formatDateTime} = useLocale();
+  const isPoor = reading.qualityGrade === 'poor';
+  const hasSeries = reading.rrRaw.length > 0;
   return (
     <>
-      {!isBaselineEligible(reading) && (
+      {isPoor && (
         <Card role="alert">
           <Row>
             <Icon name="alert-outline" color="error" />
@@ -43,35 +54,21 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
         </Card>
       )}
       <ReadinessCard reading={reading} assessment={assessment} />
-      <StatRow>
-        <StatCard
-          label={t('explanations.rmssd.title')}
-          value={formatMs(reading.rmssdMs)}
-        />
-        <StatCard
-          label={t('explanations.sdnn.title')}
-          value={formatMs(reading.sdnnMs)}
-        />
-        <StatCard
-          label={t(`result.quality.${reading.qualityGrade}`)}
-          value={formatNumber(reading.qualityScore)}
-        />
-      </StatRow>
-      <Card title={t('result.heartRate')}>
-        <Row isJustified>
-          {HEART_RATE_FIELDS.map(field => (
-            <Row key={field} accessible>
-              <AppText variant="label" color="textSecondary">
-                {t(`result.${field}`)}
-              </AppText>
-              <AppText variant="heading">
-                {formatNumber(reading[field], field === 'hrMean' ? 1 : 0)}
-              </AppText>
-            </Row>
-          ))}
-        </Row>
-      </Card>
-      {reading.rrRaw.length > 0 ? (
+      <ReadingMetricsCard reading={reading} />
+      {children}
+      {!isPoor && (
+        <Card style={styles.exclusion}>
+          <SwitchRow
+            label={t('result.exclude')}
+            value={reading.isExcludedFromBaseline}
+            onChange={onExclusionChange}
+          />
+          <AppText variant="label" color="textSecondary">
+            {t('result.excludeHint')}
+          </AppText>
+        </Card>
+      )}
+      {hasSeries ? (
         <BeatChart
           metric="rr"
           rrClean={reading.rrClean}
@@ -95,13 +92,14 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
           {joinDetails(
             formatDuration(reading.durationSec),
             reading.shortened && t('result.shortened'),
-            t('result.beatCount', {count: reading.rrRaw.length}),
+            hasSeries && t('result.beatCount', {count: reading.rrRaw.length}),
             t('result.artefactCount', {count: reading.artefactCount}),
           )}
         </AppText>
       </View>
       <ExplanationButton
         terms={[
+          'lights',
           'rmssd',
           'sdnn',
           'baseline',
@@ -113,3 +111,5 @@ export function ReadingReport({reading, assessment, onMeasureAgain}: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({exclusion: {gap: 0, paddingTop: 0}});

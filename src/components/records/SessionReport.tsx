@@ -43,7 +43,7 @@ function SessionMetrics({session, recentMeanSwingBpm}: SessionDetail) {
           />
         )}
       </StatRow>
-      {session.sensorUsed && recentMeanSwingBpm !== null && (
+      {recentMeanSwingBpm !== null && (
         <AppText variant="label" color="textSecondary" isCentered>
           {t('summary.recentSwing', {value: formatBpm(recentMeanSwingBpm)})}
         </AppText>

@@ -2,7 +2,9 @@ import {sum} from 'simple-statistics';
 import {type Tag, TAG_KINDS, TAG_VALUES} from '../records/Annotation';
 import {getTimeOfDay, type TimeOfDay, TIMES_OF_DAY} from '../time/timeOfDay';
 
-/** An aggregate of good and fair readings. */
+const MIN_HEADLINE_READING_COUNT = 3;
+
+/** An aggregate of the readings that pass `isBaselineEligible`. */
 type RmssdTotal = {readingCount: number; rmssdSumMs: number};
 export type HourTotal = RmssdTotal & {localHour: number};
 export type TagTotal = RmssdTotal & Tag;
@@ -10,15 +12,27 @@ export type TagTotal = RmssdTotal & Tag;
 export type RmssdGroup = {readingCount: number; meanRmssdMs: number | null};
 
 export type TimeOfDayComparison = {
+  /** Only the groups that have readings. */
   groups: (RmssdGroup & {timeOfDay: TimeOfDay})[];
-  /** null unless at least two groups have readings. */
+  /** null for fewer than two groups, or when the two highest means round to the same ms. */
   bestTimeOfDay: TimeOfDay | null;
+};
+
+export type TagImpact = {
+  tag: Tag;
+  withTag: RmssdGroup;
+  /** Includes untagged readings. */
+  withoutTag: RmssdGroup;
+  /** `withTag` minus the overall mean. */
+  differenceMs: number;
 };
 
 export type TagComparison = {
   overall: RmssdGroup;
-  /** One entry per tag value in use. `withoutTag` includes untagged readings. */
-  impacts: {tag: Tag; withTag: RmssdGroup; withoutTag: RmssdGroup}[];
+  /** One entry per tag value in use. */
+  impacts: TagImpact[];
+  /** The largest non-zero difference with at least `MIN_HEADLINE_READING_COUNT` readings. */
+  largestImpact: TagImpact | null;
 };
 
 function addTotals(totals: readonly RmssdTotal[]): RmssdTotal {
@@ -35,6 +49,11 @@ function toGroup({readingCount, rmssdSumMs}: RmssdTotal): RmssdGroup {
   };
 }
 
+/** Subtracts the rounded means, so that the result agrees with the displayed ones. */
+export function subtractMeans(left: RmssdGroup, right: RmssdGroup): number {
+  return Math.round(left.meanRmssdMs ?? 0) - Math.round(right.meanRmssdMs ?? 0);
+}
+
 export function compareTimesOfDay(
   hourTotals: readonly HourTotal[],
 ): TimeOfDayComparison {
@@ -43,13 +62,14 @@ export function compareTimesOfDay(
       ({localHour}) => getTimeOfDay(localHour) === timeOfDay,
     );
     return {timeOfDay, ...toGroup(addTotals(totals))};
-  });
-  const rankedGroups = groups
-    .filter(group => group.readingCount > 0)
-    .sort((left, right) => (right.meanRmssdMs ?? 0) - (left.meanRmssdMs ?? 0));
+  }).filter(group => group.readingCount > 0);
+  const [first, second] = [...groups].sort((left, right) =>
+    subtractMeans(right, left),
+  );
   return {
     groups,
-    bestTimeOfDay: rankedGroups.length >= 2 ? rankedGroups[0].timeOfDay : null,
+    bestTimeOfDay:
+      second && subtractMeans(first, second) > 0 ? first.timeOfDay : null,
   };
 }
 
@@ -64,15 +84,25 @@ export function compareTags(
       tagTotals.filter(total => total.kind === kind && total.value === value),
     ),
   );
-  return {
-    overall: toGroup(overallTotal),
-    impacts: orderedTotals.map(({kind, value, ...total}) => ({
-      tag: {kind, value},
-      withTag: toGroup(total),
-      withoutTag: toGroup({
-        readingCount: overallTotal.readingCount - total.readingCount,
-        rmssdSumMs: overallTotal.rmssdSumMs - total.rmssdSumMs,
-      }),
-    })),
-  };
+  const overall = toGroup(overallTotal);
+  const impacts = orderedTotals.map(({kind, value, ...total}) => ({
+    tag: {kind, value},
+    withTag: toGroup(total),
+    withoutTag: toGroup({
+      readingCount: overallTotal.readingCount - total.readingCount,
+      rmssdSumMs: overallTotal.rmssdSumMs - total.rmssdSumMs,
+    }),
+    differenceMs: subtractMeans(toGroup(total), overall),
+  }));
+  const [largestImpact = null] = impacts
+    .filter(
+      ({withTag, differenceMs}) =>
+        withTag.readingCount >= MIN_HEADLINE_READING_COUNT &&
+        differenceMs !== 0,
+    )
+    .sort(
+      (left, right) =>
+        Math.abs(right.differenceMs) - Math.abs(left.differenceMs),
+    );
+  return {overall, impacts, largestImpact};
 }

@@ -7,36 +7,51 @@ import {
 } from '../time/localDate';
 
 const MAX_POINT_COUNT = 92;
+export const ROLLING_MEAN_DAY_COUNT = 7;
 
 export type DatedValue = {localDate: LocalDate; value: number};
 
 export type DateSeries = {
   /** The number of consecutive dates that each point covers. */
   daysPerPoint: number;
-  /** `value` is the mean of the point's samples, or null for a gap. */
-  points: {localDate: LocalDate; value: number | null}[];
+  points: {
+    localDate: LocalDate;
+    /** The mean of the point's samples, or null for a gap. */
+    value: number | null;
+    /** The mean of the `ROLLING_MEAN_DAY_COUNT` dates that end with the point. */
+    rollingMean: number | null;
+  }[];
 };
 
-/** Every sample must lie within the range. */
+/** Samples before `startDate` count only in `rollingMean`. */
 export function createDateSeries(
   samples: readonly DatedValue[],
   {startDate, endDate}: DateRange,
 ): DateSeries {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   const daysPerPoint = Math.ceil(dayCount / MAX_POINT_COUNT);
-  const buckets = Array.from(
-    {length: Math.ceil(dayCount / daysPerPoint)},
-    (): number[] => [],
-  );
-  for (const {localDate, value} of samples) {
-    const dayIndex = countDaysBetween(startDate, localDate);
-    buckets[Math.floor(dayIndex / daysPerPoint)].push(value);
+  const indexedSamples = samples.map(({localDate, value}) => ({
+    dayIndex: countDaysBetween(startDate, localDate),
+    value,
+  }));
+  const calculateRangeMean = (startIndex: number, endIndex: number) =>
+    calculateMean(
+      indexedSamples
+        .filter(({dayIndex}) => dayIndex >= startIndex && dayIndex < endIndex)
+        .map(({value}) => value),
+    );
+
+  const points: DateSeries['points'] = [];
+  for (let startIndex = 0; startIndex < dayCount; startIndex += daysPerPoint) {
+    const endIndex = Math.min(startIndex + daysPerPoint, dayCount);
+    points.push({
+      localDate: addLocalDays(startDate, startIndex),
+      value: calculateRangeMean(startIndex, endIndex),
+      rollingMean: calculateRangeMean(
+        endIndex - ROLLING_MEAN_DAY_COUNT,
+        endIndex,
+      ),
+    });
   }
-  return {
-    daysPerPoint,
-    points: buckets.map((values, index) => ({
-      localDate: addLocalDays(startDate, index * daysPerPoint),
-      value: calculateMean(values),
-    })),
-  };
+  return {daysPerPoint, points};
 }

@@ -15,7 +15,14 @@ function HistoryRowView({
 }: {
   entry: HistoryEntry;
 }) {
-  const {t, formatBpm, formatDateTime, formatMs, formatTag} = useLocale();
+  const {
+    t,
+    formatBpm,
+    formatDateTime,
+    formatExclusionReason,
+    formatMs,
+    formatTag,
+  } = useLocale();
   const navigation = useNavigation();
   const tagLabels = listTags(tags).map(formatTag);
   const commonProps = {
@@ -43,8 +50,10 @@ function HistoryRowView({
     );
   }
 
-  const isPoor = !isBaselineEligible(record);
-  const light = isPoor || record.readiness === 'none' ? null : record.readiness;
+  const light =
+    !isBaselineEligible(record) || record.readiness === 'none'
+      ? null
+      : record.readiness;
   return (
     <ListRow
       {...commonProps}
@@ -53,7 +62,7 @@ function HistoryRowView({
       detailMarker={light && <ReadinessShape light={light} size={12} />}
       detail={joinDetails(
         light && t(`readiness.${light}.word`),
-        isPoor && t('result.poorSignalShort'),
+        formatExclusionReason(record),
         record.shortened && t('result.shortened'),
         ...tagLabels,
       )}

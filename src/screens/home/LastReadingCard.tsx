@@ -1,10 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StatCard} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
-import {
-  isBaselineEligible,
-  type ReadingSummary,
-} from '../../domain/records/Reading';
+import type {ReadingSummary} from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {joinDetails, MISSING_VALUE} from '../../i18n/textFormat';
@@ -12,7 +9,8 @@ import {joinDetails, MISSING_VALUE} from '../../i18n/textFormat';
 type Props = {reading: ReadingSummary | null; today: LocalDate};
 
 export function LastReadingCard({reading, today}: Props) {
-  const {t, formatDate, formatMs, formatTime} = useLocale();
+  const {t, formatDate, formatExclusionReason, formatMs, formatTime} =
+    useLocale();
   const navigation = useNavigation();
   if (!reading) {
     return (
@@ -40,7 +38,7 @@ export function LastReadingCard({reading, today}: Props) {
       }
       label={joinDetails(
         t('home.lastReading', {time: startedAtText}),
-        !isBaselineEligible(reading) && t('result.poorSignalShort'),
+        formatExclusionReason(reading),
       )}
     />
   );

@@ -1,12 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import {ExplanationButton} from '../../components/feedback/ExplanationButton';
+import {DeviationLines} from '../../components/readiness/ReadinessAdvice';
 import {StatRow} from '../../components/StatCard';
 import {StreakCard} from '../../components/StreakCard';
+import {isBaselineEligible} from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
 import type {HomeSummary} from '../../tasks/queries/loadHomeSummary';
+import {SPACING} from '../../theme/layoutTokens';
 import {LastReadingCard} from './LastReadingCard';
 import {ReadinessRing} from './ReadinessRing';
 import {TrainingGoalCard} from './TrainingGoalCard';
+import {WeekReadinessCard} from './WeekReadinessCard';
 
 type Props = {summary: HomeSummary; today: LocalDate};
 
@@ -14,10 +19,19 @@ type Props = {summary: HomeSummary; today: LocalDate};
 export function ReadinessOverview({summary, today}: Props) {
   const navigation = useNavigation();
   const openTraining = () => navigation.navigate('Tabs', {screen: 'Training'});
-  const {latestReading, trainingProgress} = summary;
+  const {todayResult, latestReading, dailyReadings, trainingProgress} = summary;
   return (
     <>
-      <ReadinessRing summary={summary} />
+      <View style={styles.readiness}>
+        <ReadinessRing todayResult={todayResult} />
+        {todayResult?.assessment.deviations &&
+          isBaselineEligible(todayResult.reading) && (
+            <DeviationLines
+              reading={todayResult.reading}
+              deviations={todayResult.assessment.deviations}
+            />
+          )}
+      </View>
       <StatRow>
         <LastReadingCard reading={latestReading} today={today} />
         <StreakCard
@@ -25,11 +39,16 @@ export function ReadinessOverview({summary, today}: Props) {
           onPress={openTraining}
         />
       </StatRow>
+      <WeekReadinessCard dailyReadings={dailyReadings} />
       <TrainingGoalCard
         trainingProgress={trainingProgress}
         onPress={openTraining}
       />
-      <ExplanationButton terms={['rmssd', 'baseline']} />
+      <ExplanationButton terms={['lights', 'rmssd', 'baseline']} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  readiness: {alignItems: 'center', gap: SPACING.sm},
+});

@@ -1,56 +1,53 @@
-import {type NavigationAction, StackActions} from '@react-navigation/native';
+import {StackActions} from '@react-navigation/native';
+import {useCallback, useSyncExternalStore} from 'react';
 import {Button} from '../../components/controls/Button';
 import {ErrorNotice} from '../../components/feedback/ErrorNotice';
+import {QueryView} from '../../components/feedback/QueryView';
 import {Row} from '../../components/layout/Row';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {ShareIntervalsButton} from '../../components/records/ShareIntervalsButton';
 import {useDraftEditor} from '../../contexts/EditorContext';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useCloseScreen, useExitGuard} from '../../hooks/useExitGuard';
-import {useObservableState} from '../../hooks/useObservableState';
+import {useCloseScreen} from '../../hooks/useExitGuard';
+import {useRecordQuery} from '../../hooks/useRecordQuery';
 import type {StackScreenProps} from '../../navigation/routes';
-import type {DraftDecision} from '../../tasks/records/DraftEditor';
+import {loadReadingAssessment} from '../../tasks/queries/loadReadingAssessment';
 import {DraftExitDialog} from './DraftExitDialog';
 import {DraftReport} from './DraftReport';
 import {ShortenedReadingOffer} from './ShortenedReadingOffer';
+import {useDraftExit} from './useDraftExit';
 
 const OPEN_HOME_ACTION = StackActions.popTo('Tabs', {screen: 'Home'});
 
-/** Shows the open draft. Every exit passes through Save, Discard or Leave. */
 export function ResultScreen({navigation, route}: StackScreenProps<'Result'>) {
   const {t} = useLocale();
-  const draftEditor = useDraftEditor();
-  const {value: draft, status: autosaveStatus} =
-    useObservableState(draftEditor);
   const closeScreen = useCloseScreen();
-
-  const closeAction = useAsyncAction(
-    async (decision: DraftDecision, navigationAction: NavigationAction) => {
-      guard.cancelExit();
-      await draftEditor.closeDraft(decision);
-      guard.exitScreen(navigationAction);
-    },
+  const draftEditor = useDraftEditor();
+  const draft = useSyncExternalStore(draftEditor.subscribe, () =>
+    draftEditor.getDraft(),
   );
-  const isClosing = closeAction.status === 'pending';
-  const guard = useExitGuard(isClosing ? 'ignore' : 'confirm');
-  const {blockedAction} = guard;
-
-  if (!draft) {
-    throw new Error('ResultScreen requires an open draft, got null');
-  }
+  const {reading} = draft;
+  const query = useRecordQuery(
+    useCallback(
+      store => loadReadingAssessment(store, draftEditor.getDraft().reading),
+      [draftEditor],
+    ),
+  );
+  const deviations = query.status === 'loaded' ? query.data.deviations : null;
+  const draftExit = useDraftExit(
+    Boolean(deviations?.requiresRestConfirmation) &&
+      !reading.isExcludedFromBaseline,
+  );
+  const {failedWrite} = draftExit;
   const isOfferPending = route.params?.isOfferPending;
-  const failedWrite =
-    closeAction.status === 'failed'
-      ? {name: closeAction.args[0], retryWrite: closeAction.retryAction}
-      : autosaveStatus === 'failed' && {
-          name: 'autosave' as const,
-          retryWrite: draftEditor.retryWrite,
-        };
 
   return (
     <ScreenLayout
       title={t('result.title')}
       backButton="close"
+      headerRight={
+        !isOfferPending && <ShareIntervalsButton reading={reading} />
+      }
       footer={
         <>
           {failedWrite && (
@@ -77,25 +74,21 @@ export function ResultScreen({navigation, route}: StackScreenProps<'Result'>) {
               <Button
                 label={t('result.save')}
                 isFlexible
-                isBusy={isClosing}
-                onPress={() => closeAction.runAction('save', OPEN_HOME_ACTION)}
+                isBusy={draftExit.isClosing}
+                onPress={() => draftExit.requestSave(OPEN_HOME_ACTION)}
               />
             )}
           </Row>
         </>
       }>
       {isOfferPending ? (
-        <ShortenedReadingOffer durationSec={draft.reading.durationSec} />
+        <ShortenedReadingOffer durationSec={reading.durationSec} />
       ) : (
-        <DraftReport draft={draft} />
+        <QueryView query={query}>
+          {assessment => <DraftReport draft={draft} assessment={assessment} />}
+        </QueryView>
       )}
-      {blockedAction && (
-        <DraftExitDialog
-          onDecide={decision => closeAction.runAction(decision, blockedAction)}
-          onLeave={failedWrite ? () => guard.exitScreen(blockedAction) : null}
-          onCancel={guard.cancelExit}
-        />
-      )}
+      <DraftExitDialog draftExit={draftExit} />
     </ScreenLayout>
   );
 }

@@ -1,79 +1,109 @@
+import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Card} from '../../components/layout/Card';
+import {Card, Divider} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {useLocale} from '../../contexts/LocaleContext';
-import {useTheme} from '../../contexts/ThemeContext';
-import type {
-  RmssdGroup,
-  TagComparison,
+import {
+  type RmssdGroup,
+  subtractMeans,
 } from '../../domain/trends/compareRmssdGroups';
 import {joinDetails} from '../../i18n/textFormat';
-import {SPACING} from '../../theme/layoutTokens';
-import {RmssdGroupRow} from './RmssdGroupRow';
+import type {Trends} from '../../tasks/queries/loadTrends';
+import {DivergingBar} from './DivergingBar';
 
-type CellProps = {label: string; group: RmssdGroup; overall: RmssdGroup};
+// Keeps a difference of 1 or 2 ms from filling its bar.
+const MIN_BAR_SCALE_MS = 5;
 
-function ImpactCell({label, group, overall}: CellProps) {
-  const {t, formatMs, formatSignedInteger} = useLocale();
+type GroupProps = {label: string; group: RmssdGroup; overall: RmssdGroup};
+
+function GroupMean({label, group, overall}: GroupProps) {
+  const {t, formatMs, formatNumber, formatSignedInteger} = useLocale();
+  const meanRmssdText = formatMs(group.meanRmssdMs);
   const heading = joinDetails(
     label,
     t('trends.readingCount', {count: group.readingCount}),
   );
-  let meanRmssdText = formatMs(group.meanRmssdMs);
-  if (group.meanRmssdMs !== null && overall.meanRmssdMs !== null) {
-    // Subtracting rounded means keeps the three displayed numbers consistent.
-    const differenceMs =
-      Math.round(group.meanRmssdMs) - Math.round(overall.meanRmssdMs);
-    meanRmssdText += ` (${formatSignedInteger(differenceMs)})`;
-  }
+  const differenceText =
+    group.readingCount > 0
+      ? ` (${formatSignedInteger(subtractMeans(group, overall))})`
+      : '';
   return (
-    <View
-      accessible
-      aria-label={`${heading}, ${meanRmssdText}`}
-      style={styles.cell}>
-      <AppText variant="caption" color="textSecondary">
-        {heading}
-      </AppText>
-      <AppText>{meanRmssdText}</AppText>
-    </View>
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      aria-label={`${heading}, ${meanRmssdText}${differenceText}`}>
+      {`${label} ${meanRmssdText} (${formatNumber(group.readingCount)})`}
+    </AppText>
   );
 }
 
-export function TagImpactCard({overall, impacts}: TagComparison) {
-  const {t, formatTag} = useLocale();
-  const {colors} = useTheme();
+export function TagImpactCard({
+  tags: {overall, impacts, largestImpact},
+  hasTaggedReading,
+}: Trends) {
+  const {t, formatMs, formatSignedInteger, formatTag} = useLocale();
+  if (impacts.length === 0) {
+    return (
+      <Card title={t('trends.tagImpact')}>
+        <AppText variant="label" color="textSecondary">
+          {t(hasTaggedReading ? 'trends.noEligibleTags' : 'trends.noTags')}
+        </AppText>
+      </Card>
+    );
+  }
+
+  const barScaleMs = Math.max(
+    MIN_BAR_SCALE_MS,
+    ...impacts.map(({differenceMs}) => Math.abs(differenceMs)),
+  );
   return (
-    <Card title={t('trends.tagImpact')} caption={t('trends.meanRmssd')}>
-      <RmssdGroupRow label={t('trends.overall')} group={overall} isEmphasized />
-      {impacts.map(({tag, withTag, withoutTag}) => (
-        <View
-          key={tag.kind + tag.value}
-          style={[styles.impact, {borderColor: colors.track}]}>
-          <AppText variant="labelBold">{formatTag(tag)}</AppText>
-          <Row style={styles.cells}>
-            <ImpactCell
-              label={t('trends.withTag')}
-              group={withTag}
-              overall={overall}
-            />
-            <ImpactCell
-              label={t('trends.withoutTag')}
-              group={withoutTag}
-              overall={overall}
-            />
+    <Card
+      title={t('trends.tagImpact')}
+      caption={t('trends.againstMean', {value: formatMs(overall.meanRmssdMs)})}>
+      {largestImpact && (
+        <AppText variant="label">
+          {t(
+            `trends.largestDifference.${largestImpact.differenceMs < 0 ? 'lower' : 'higher'}`,
+            {
+              value: formatMs(Math.abs(largestImpact.differenceMs)),
+              tag: formatTag(largestImpact.tag),
+            },
+          )}
+        </AppText>
+      )}
+      {impacts.map(({tag, withTag, withoutTag, differenceMs}) => (
+        <Fragment key={tag.kind + tag.value}>
+          <Divider />
+          <Row>
+            <View style={styles.text}>
+              <AppText variant="labelBold">{formatTag(tag)}</AppText>
+              <Row style={styles.means}>
+                <GroupMean
+                  label={t('trends.withTag')}
+                  group={withTag}
+                  overall={overall}
+                />
+                <GroupMean
+                  label={t('trends.withoutTag')}
+                  group={withoutTag}
+                  overall={overall}
+                />
+              </Row>
+            </View>
+            <DivergingBar fraction={differenceMs / barScaleMs} />
+            <AppText aria-hidden variant="labelBold" style={styles.difference}>
+              {formatSignedInteger(differenceMs)}
+            </AppText>
           </Row>
-        </View>
+        </Fragment>
       ))}
-      <AppText variant="label" color="textSecondary">
-        {t(impacts.length > 0 ? 'trends.differenceHint' : 'trends.noTags')}
-      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  impact: {borderTopWidth: 1, paddingTop: SPACING.sm, gap: SPACING.xs},
-  cells: {alignItems: 'flex-end'},
-  cell: {flex: 1},
+  text: {flex: 1},
+  means: {flexWrap: 'wrap', rowGap: 0},
+  difference: {minWidth: 26, textAlign: 'right'},
 });

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {type PropsWithChildren, useCallback, useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
@@ -14,9 +14,10 @@ import {useStrapNavigation} from '../../hooks/useStrapNavigation';
 import type {TabScreenProps} from '../../navigation/routes';
 import {
   loadTrends,
+  PERIOD_DAY_COUNTS,
+  type PeriodDayCount,
   type Trends,
-  WINDOW_DAY_COUNTS,
-  type WindowDayCount,
+  YEAR_DAY_COUNT,
 } from '../../tasks/queries/loadTrends';
 import {MetricTrendCard} from './MetricTrendCard';
 import {ReadinessTrendCard} from './ReadinessTrendCard';
@@ -25,10 +26,11 @@ import {TimeOfDayCard} from './TimeOfDayCard';
 
 const MIN_READING_COUNT = 3;
 
-function TrendCards({readingCount, windows, timesOfDay, tags}: Trends) {
+/** `children` is the period selector. */
+function TrendCards({trends, children}: PropsWithChildren<{trends: Trends}>) {
   const {t} = useLocale();
   const openStrapScreen = useStrapNavigation();
-  const [chartDayCount, setChartDayCount] = useState<WindowDayCount>(7);
+  const {readingCount} = trends;
 
   if (readingCount < MIN_READING_COUNT) {
     return (
@@ -46,30 +48,16 @@ function TrendCards({readingCount, windows, timesOfDay, tags}: Trends) {
   }
   return (
     <>
-      <SegmentedControl
-        label={t('trends.period')}
-        values={WINDOW_DAY_COUNTS}
-        selectedValue={chartDayCount}
-        formatValue={dayCount => t('trends.days', {dayCount})}
-        onSelect={setChartDayCount}
-      />
-      <MetricTrendCard
-        metric="rmssdMs"
-        windows={windows}
-        chartDayCount={chartDayCount}
-      />
-      <ReadinessTrendCard windows={windows} chartDayCount={chartDayCount} />
-      <MetricTrendCard
-        metric="hrMean"
-        windows={windows}
-        chartDayCount={chartDayCount}
-      />
-      <TimeOfDayCard {...timesOfDay} />
-      <TagImpactCard {...tags} />
+      {children}
+      <MetricTrendCard metric="rmssdMs" trends={trends} />
+      <ReadinessTrendCard {...trends} />
+      <MetricTrendCard metric="hrMean" trends={trends} />
+      <TimeOfDayCard {...trends.timesOfDay} />
+      <TagImpactCard {...trends} />
       <AppText variant="label" color="textSecondary" isCentered>
         {t('trends.poorExcluded')}
       </AppText>
-      <ExplanationButton terms={['rmssd', 'baseline', 'quality']} />
+      <ExplanationButton terms={['lights', 'rmssd', 'baseline', 'quality']} />
     </>
   );
 }
@@ -77,8 +65,12 @@ function TrendCards({readingCount, windows, timesOfDay, tags}: Trends) {
 export function TrendsScreen({navigation}: TabScreenProps<'Trends'>) {
   const {t} = useLocale();
   const today = useLocalDate();
+  const [periodDayCount, setPeriodDayCount] = useState<PeriodDayCount>(7);
   const query = useRecordQuery(
-    useCallback(store => loadTrends(store, today), [today]),
+    useCallback(
+      store => loadTrends(store, today, periodDayCount),
+      [today, periodDayCount],
+    ),
   );
   return (
     <ScreenLayout
@@ -91,7 +83,21 @@ export function TrendsScreen({navigation}: TabScreenProps<'Trends'>) {
         />
       }>
       <QueryView query={query}>
-        {trends => <TrendCards {...trends} />}
+        {trends => (
+          <TrendCards trends={trends}>
+            <SegmentedControl
+              label={t('trends.period')}
+              values={PERIOD_DAY_COUNTS}
+              selectedValue={periodDayCount}
+              formatValue={dayCount =>
+                dayCount === YEAR_DAY_COUNT
+                  ? t('trends.year')
+                  : t('trends.days', {dayCount})
+              }
+              onSelect={setPeriodDayCount}
+            />
+          </TrendCards>
+        )}
       </QueryView>
     </ScreenLayout>
   );

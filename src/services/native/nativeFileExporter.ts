@@ -95,7 +95,7 @@ export const nativeFileExporter: FileExporter = {
 
   async shareFile(path, mimeType) {
     await Share.open({
-      url: `file://${path}`,
+      url: `file://${encodeURI(path)}`,
       type: mimeType,
       failOnCancel: false,
     });

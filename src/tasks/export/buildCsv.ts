@@ -75,6 +75,11 @@ function createColumns({t}: Localization, decimalSeparator: string): Column[] {
     ],
     ...tagColumns,
     [t('note.label'), ({note}) => note, {isAlwaysQuoted: true}],
+    [
+      t('result.excluded'),
+      ({isExcludedFromBaseline}) =>
+        formatTagValue(isExcludedFromBaseline ? 'yes' : 'no'),
+    ],
   ];
 }
 

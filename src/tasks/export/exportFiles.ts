@@ -1,4 +1,5 @@
 import type {ExportFormat, TaggedReading} from '../../domain/export/ExportData';
+import type {Reading} from '../../domain/records/Reading';
 import type {DateRange} from '../../domain/time/localDate';
 import type {Localization} from '../../i18n/createLocalization';
 import type {FileExporter} from '../../services/FileExporter';
@@ -62,4 +63,18 @@ export async function exportPdf(
   );
   const path = await fileExporter.writePdfFile(getFileName(range, 'pdf'), html);
   await fileExporter.shareFile(path, 'application/pdf');
+}
+
+/** Shares `rrRaw` as one ms value per line, in a file such as `2027-01-04 07-00-00.txt`. */
+export async function exportRrIntervals(
+  fileExporter: FileExporter,
+  {startedAt, rrRaw}: Reading,
+): Promise<void> {
+  const localTime = startedAt.slice(0, 'yyyy-MM-ddTHH:mm:ss'.length);
+  const fileName = `${localTime.replace('T', ' ').replace(/:/g, '-')}.txt`;
+  const path = await fileExporter.writeTextFile(
+    fileName,
+    `${rrRaw.join('\n')}\n`,
+  );
+  await fileExporter.shareFile(path, 'text/plain');
 }

@@ -104,6 +104,7 @@ export function createReadingTable(
   const formatReadiness = memoizeLabel((readiness: Readiness) =>
     readiness === 'none' ? MISSING_VALUE : t(`readiness.${readiness}.word`),
   );
+  const exclusionLabel = t('result.excluded');
   const formatTagLabel = memoizeLabel(
     formatTag,
     ({kind, value}) => `${kind}=${value}`,
@@ -125,7 +126,11 @@ export function createReadingTable(
         formatGrade(reading.qualityGrade),
       ),
       formatReadiness(reading.readiness),
-      joinDetails(...listTags(reading.tags).map(formatTagLabel), reading.note),
+      joinDetails(
+        reading.isExcludedFromBaseline && exclusionLabel,
+        ...listTags(reading.tags).map(formatTagLabel),
+        reading.note,
+      ),
     ]),
   };
 }

@@ -1,3 +1,4 @@
+import {daysInWeek} from 'date-fns/constants';
 import type {ReadingAssessment} from '../../domain/readiness/assessReading';
 import {
   isBaselineEligible,
@@ -7,13 +8,16 @@ import type {Session} from '../../domain/records/Session';
 import {
   type DateRange,
   getMaxPlausibleDate,
-  getSingleDayRange,
   getTrailingRange,
   listDates,
   type LocalDate,
 } from '../../domain/time/localDate';
 import type {TrainingProgress} from '../../domain/training/trainingProgram';
 import type {DatedValue} from '../../domain/trends/createDateSeries';
+import {
+  type DailyReading,
+  listDailyReadings,
+} from '../../domain/trends/listDailyReadings';
 import {
   findLatestReading,
   listReadingsByDate,
@@ -25,7 +29,10 @@ import {listDailyMinutes} from '../../storage/trendRepository';
 import {loadReadingAssessment} from './loadReadingAssessment';
 import {loadTrainingProgress} from './loadTrainingProgress';
 
-const WEEK_DAY_COUNT = 7;
+export type AssessedReading = {
+  reading: ReadingSummary;
+  assessment: ReadingAssessment;
+};
 
 export type HomeSummary = {
   hasRecords: boolean;
@@ -34,9 +41,10 @@ export type HomeSummary = {
   latestSession: Session | null;
   /** The whole minutes of breathing on each of the last 7 dates; today is last. */
   dailyMinutes: DatedValue[];
-  hasReadingToday: boolean;
-  /** The assessment of today's latest good or fair reading. */
-  todayAssessment: ReadingAssessment | null;
+  /** The last 7 dates; today is last. */
+  dailyReadings: DailyReading[];
+  /** Today's latest eligible reading, else today's latest. */
+  todayResult: AssessedReading | null;
 };
 
 async function loadDailyMinutes(
@@ -55,23 +63,22 @@ export async function loadHomeSummary(
   store: RecordStore,
   today: LocalDate,
 ): Promise<HomeSummary> {
-  const todayReadings = await listReadingsByDate(
-    store,
-    getSingleDayRange(today),
+  const weekRange = getTrailingRange(today, daysInWeek);
+  const weekReadings = await listReadingsByDate(store, weekRange);
+  const todayReadings = weekReadings.filter(
+    ({localDate}) => localDate === today,
   );
-  const reliableReading = todayReadings.filter(isBaselineEligible).at(-1);
+  const reading =
+    todayReadings.filter(isBaselineEligible).at(-1) ?? todayReadings.at(-1);
   return {
     hasRecords: (await findRecordDateRange(store)) !== null,
     trainingProgress: await loadTrainingProgress(store, today),
     latestReading: await findLatestReading(store, getMaxPlausibleDate(today)),
     latestSession: await findLatestSession(store, getMaxPlausibleDate(today)),
-    dailyMinutes: await loadDailyMinutes(
-      store,
-      getTrailingRange(today, WEEK_DAY_COUNT),
-    ),
-    hasReadingToday: todayReadings.length > 0,
-    todayAssessment: reliableReading
-      ? await loadReadingAssessment(store, reliableReading)
+    dailyMinutes: await loadDailyMinutes(store, weekRange),
+    dailyReadings: listDailyReadings(weekReadings, weekRange),
+    todayResult: reading
+      ? {reading, assessment: await loadReadingAssessment(store, reading)}
       : null,
   };
 }

@@ -1,3 +1,5 @@
+import type {Annotation} from '../../domain/records/Annotation';
+import type {Reading} from '../../domain/records/Reading';
 import {
   createSaveDraftCommand,
   deleteDraft,
@@ -9,6 +11,8 @@ import {saveReading} from './saveReading';
 
 export type DraftDecision = 'save' | 'discard';
 
+type DraftEdit = Partial<Annotation & Pick<Reading, 'isExcludedFromBaseline'>>;
+
 /** Owns the reading draft, from the end of its recording until Save or Discard. */
 export class DraftEditor extends Autosaver<ReadingDraft | null> {
   // An edit that is queued behind Save or Discard would store the draft again.
@@ -19,22 +23,33 @@ export class DraftEditor extends Autosaver<ReadingDraft | null> {
     this.saveValue(draft);
   }
 
-  updateDraft(draft: ReadingDraft): void {
+  getDraft(): ReadingDraft {
+    const draft = this.getState().value;
+    if (!draft) {
+      throw new Error(
+        'getDraft requires a stored draft or a call of openDraft',
+      );
+    }
+    return draft;
+  }
+
+  updateDraft({tags, ...readingFields}: DraftEdit): void {
     if (this.isEditable) {
-      this.saveValue(draft);
+      const draft = this.getDraft();
+      this.saveValue({
+        ...draft,
+        reading: {...draft.reading, ...readingFields},
+        tags: tags ?? draft.tags,
+      });
     }
   }
 
   /** Rejects when the write fails; the draft is then editable again. */
   async closeDraft(decision: DraftDecision): Promise<void> {
-    const draft = this.getState().value;
-    if (!draft) {
-      throw new Error(`closeDraft('${decision}') requires an open draft`);
-    }
     this.isEditable = false;
     try {
       await (decision === 'save'
-        ? saveReading(this.store, draft)
+        ? saveReading(this.store, this.getDraft())
         : deleteDraft(this.store));
     } catch (error) {
       this.isEditable = true;

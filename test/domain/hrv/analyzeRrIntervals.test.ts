@@ -81,3 +81,12 @@ it('never returns NaN or Infinity', () => {
     ),
   );
 });
+
+it('understates the RMSSD of an abrupt deceleration, whose raw value is 81 ms', () => {
+  const steadyRun = Array(8).fill([850, 900, 850, 800]).flat();
+
+  expect(
+    analyzeRrIntervals([...steadyRun, 780, 1250, 1150, 950, ...steadyRun])
+      .rmssdMs,
+  ).toBeCloseTo(51, 0);
+});

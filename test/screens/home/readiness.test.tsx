@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {ProgressRing} from '../../../src/components/charts/ProgressRing';
 import {advanceSeconds, suspendAppUntil} from '../../support/clock';
 import {createDailyReadings} from '../../support/records';
 import {renderApp} from '../../support/renderApp';
-import {completeReading, pressButton} from '../../support/userActions';
+import {completeReading, getTab, pressButton} from '../../support/userActions';
 
 const BASELINE = createDailyReadings([48, 50, 52, 50, 50]);
 const READY_TODAY = {time: '2027-01-04T06:15', rmssdMs: 55};
@@ -82,5 +83,44 @@ describe('a reading dated a year ahead', () => {
     await pressButton('History');
 
     expect(screen.getByText('RMSSD 99 ms')).toBeOnTheScreen();
+  });
+});
+
+describe('after the first reading', () => {
+  beforeEach(() => renderApp({readings: [READY_TODAY]}));
+
+  it('says how many readings remain', () => {
+    expect(
+      screen.getByText('Reading saved. 5 more until your first light'),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts it in the arc of the ring', () => {
+    expect(screen.UNSAFE_getByType(ProgressRing).props.fraction).toBe(0.2);
+  });
+});
+
+it("opens today's reading from the ring", async () => {
+  await renderApp({readings: [...BASELINE, READY_TODAY]});
+  await pressButton(/^Ready/);
+
+  expect(screen.getByLabelText('RMSSD, 55 ms')).toBeOnTheScreen();
+});
+
+describe('the last 7 days', () => {
+  beforeEach(() => renderApp({readings: [...BASELINE, READY_TODAY]}));
+
+  it('have a value and a light per date', () => {
+    expect(
+      screen.getByLabelText(
+        'Last 7 days, Tue · –, Wed · 48 ms, Thu · 50 ms, Fri · 52 ms, Sat · 50 ms, Sun · 50 ms, Mon · Ready · 55 ms',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('open Trends', async () => {
+    await pressButton(/^Last 7 days/);
+
+    expect(getTab('Trends')).toBeSelected();
   });
 });

@@ -22,7 +22,7 @@ it('writes a header with units', () => {
     'Date,Time,Time zone,Duration (s),Position,RMSSD (ms),ln RMSSD,SDNN (ms),' +
       'Minimum heart rate (bpm),Mean heart rate (bpm),Maximum heart rate (bpm),' +
       'Artefacts,Quality score (0–100),Quality,Readiness,Shortened,' +
-      'Sleep (1–5),Alcohol,Training,Stress (1–5),"Note"',
+      'Sleep (1–5),Alcohol,Training,Stress (1–5),"Note",Left out of baseline',
   );
 });
 
@@ -35,7 +35,7 @@ it("writes a reading's values in the order of the header", () => {
 
   expect(row).toBe(
     '2027-01-04,07:00:00,UTC+01:00,60,Lying,50.0,3.91,25.2,57,58.6,60,' +
-      '0,100,Good,Ready,No,4,No,,,"Rested"',
+      '0,100,Good,Ready,No,4,No,,,"Rested",No',
   );
 });
 

@@ -25,7 +25,10 @@ it('charts daily minutes when there is no reading', async () => {
 
   expect(chart).toEqual({
     metric: 'dailyMinutes',
-    series: {daysPerPoint: 1, points: [{localDate: '2027-01-04', value: 2.5}]},
+    series: {
+      daysPerPoint: 1,
+      points: [{localDate: '2027-01-04', value: 2.5, rollingMean: 2.5}],
+    },
   });
 });
 

@@ -5,7 +5,7 @@ import {createDailyReadings, seedReadings} from '../../support/records';
 async function loadSeededTrends(readings) {
   const store = await createInMemoryStore();
   await seedReadings(store, readings);
-  return loadTrends(store, '2027-01-04');
+  return loadTrends(store, '2027-01-04', 7);
 }
 
 it.each([7, 30])(
@@ -38,16 +38,48 @@ it('represents a missing day as a gap', async () => {
   ]);
 });
 
-it('leaves poor readings out of every mean', async () => {
-  const tags = {sleep: '3'};
-  const trends = await loadSeededTrends([
-    {daysAgo: 1, rmssdMs: 40, tags},
-    {rmssdMs: 150, qualityGrade: 'poor', tags},
+describe.each([{qualityGrade: 'poor'}, {isExcludedFromBaseline: true}])(
+  'a reading with %j',
+  fields => {
+    it.each([
+      ['window', ({windows}) => windows[7].rmssdMs.mean],
+      ['time of day', ({timesOfDay}) => timesOfDay.groups[0].meanRmssdMs],
+      ['tag', ({tags}) => tags.impacts[0].withTag.meanRmssdMs],
+    ])('is not in the mean of its %s', async (_, getMeanMs) => {
+      const tags = {sleep: '3'};
+      const trends = await loadSeededTrends([
+        {daysAgo: 1, rmssdMs: 40, tags},
+        {rmssdMs: 150, tags, ...fields},
+      ]);
+
+      expect(getMeanMs(trends)).toBe(40);
+    });
+  },
+);
+
+it('includes dates before the period in its first 7-day mean', async () => {
+  const {period} = await loadSeededTrends([
+    {daysAgo: 13, rmssdMs: 100},
+    {daysAgo: 12, rmssdMs: 40},
+    {daysAgo: 6, rmssdMs: 60},
   ]);
 
-  expect(trends.windows[7].rmssdMs.mean).toBe(40);
-  expect(trends.timesOfDay.groups[0].meanRmssdMs).toBe(40);
-  expect(trends.tags.impacts[0].withTag.meanRmssdMs).toBe(40);
+  expect(period.rmssdMs.series.points[0]).toMatchObject({
+    value: 60,
+    rollingMean: 50,
+  });
+});
+
+it("has the baseline band of today's reading", async () => {
+  const {todayBand} = await loadSeededTrends([
+    ...createDailyReadings([25, 25, 50, 100, 100]),
+    {time: '2027-01-04T06:00', rmssdMs: 9},
+  ]);
+
+  expect(todayBand).toEqual({
+    lowMs: expect.closeTo(35.36),
+    highMs: expect.closeTo(70.71),
+  });
 });
 
 it('averages readiness over the readings that have a light', async () => {
@@ -56,7 +88,7 @@ it('averages readiness over the readings that have a light', async () => {
   );
 
   expect(windows[30]).toMatchObject({
-    readiness: {mean: 2},
+    meanReadinessScore: 2,
     lightCounts: {green: 1, amber: 0, red: 1},
   });
 });
