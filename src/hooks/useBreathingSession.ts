@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useRecordStore} from '../contexts/RecordStoreContext';
 import {useServices} from '../contexts/ServicesContext';
 import {useSettings} from '../contexts/SettingsContext';
@@ -41,4 +41,16 @@ export function useBreathingSession(
   });
 
   return session;
+}
+
+/** Whether `session` is paused and cannot resume until its strap sends beats. */
+export function useIsResumeBlocked(session: BreathingSession): boolean {
+  const {signal} = useStrapConnection();
+  const isSignalMissing = useSyncExternalStore(
+    signal.subscribe,
+    session.isRequiredSignalMissing,
+  );
+  return (
+    useObservableStatus(session.controller) === 'paused' && isSignalMissing
+  );
 }

@@ -29,7 +29,8 @@ export type RootStackParamList = {
   /** `isOfferPending`: the draft is shortened, and the user has not chosen to keep it. */
   Result: {isOfferPending: boolean} | undefined;
   CoherenceLive: undefined;
-  ResonanceFinder: undefined;
+  /** `completedSessionId` is the sweep that has just ended. */
+  ResonanceFinder: {completedSessionId?: string} | undefined;
   ResonanceSweep: undefined;
   History: undefined;
   RecordDetail: RecordReference;

@@ -2,9 +2,11 @@ import type {RecordType, Tag, Tags} from '../domain/records/Annotation';
 import type {ReadingSummary} from '../domain/records/Reading';
 import type {Session} from '../domain/records/Session';
 import type {DateRange} from '../domain/time/localDate';
+import type {ResonanceResult} from '../domain/training/resonance';
 import {listTagsByRecord} from './annotationRepository';
 import {selectReadings} from './readingRepository';
 import type {RecordStore} from './RecordStore';
+import {listResultsBySession} from './resonanceRepository';
 import {selectSessions} from './sessionRepository';
 import type {SqlCommand, SqlValue} from './SqlDatabase';
 
@@ -24,7 +26,11 @@ type TypedRecord =
   | {recordType: 'reading'; record: ReadingSummary}
   | {recordType: 'session'; record: Session};
 
-export type HistoryEntry = TypedRecord & {tags: Tags};
+export type HistoryEntry = TypedRecord & {
+  tags: Tags;
+  /** Non-null for a completed sweep. */
+  sweepResult: ResonanceResult | null;
+};
 
 export type HistoryPage = {entries: HistoryEntry[]; hasMore: boolean};
 
@@ -88,14 +94,14 @@ export async function listHistoryPage(
   ].sort((left, right) => compareNewestFirst(left.record, right.record));
 
   const pageRecords = records.slice(0, pageSize);
-  const tagsByRecordId = await listTagsByRecord(
-    store,
-    pageRecords.map(({record}) => record.id),
-  );
+  const recordIds = pageRecords.map(({record}) => record.id);
+  const tagsByRecordId = await listTagsByRecord(store, recordIds);
+  const resultsBySessionId = await listResultsBySession(store, recordIds);
   return {
     entries: pageRecords.map(entry => ({
       ...entry,
       tags: tagsByRecordId.get(entry.record.id) ?? {},
+      sweepResult: resultsBySessionId.get(entry.record.id) ?? null,
     })),
     hasMore: records.length > pageSize,
   };

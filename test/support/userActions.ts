@@ -87,3 +87,13 @@ export async function startSweep() {
   await pressButton(/^(Start|Run again)$/);
   await advanceSeconds(FIRST_PACKET_DELAY_SEC + 3);
 }
+
+/** Starts Coherence Live with the paired strap and advances to its first inhale. */
+export async function startCoherenceLive(paceLabel = '6.0') {
+  await openTab('Training');
+  await pressButton(/^Coherence Live/);
+  await advanceSeconds(FIRST_PACKET_DELAY_SEC + 0.5);
+  await pressControl('radio', paceLabel);
+  await pressButton('Start');
+  await advanceSeconds(3);
+}

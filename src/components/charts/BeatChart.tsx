@@ -5,16 +5,19 @@ import {toHeartRateBpm} from '../../domain/hrv/toHeartRateBpm';
 import {formatDuration} from '../../i18n/textFormat';
 import {AppText} from '../AppText';
 import {Card} from '../layout/Card';
-import {BEAT_PLOT_HEIGHT, BeatPlot, type BeatPoint} from './BeatPlot';
+import {BeatPlot, type BeatPoint} from './BeatPlot';
 import {ChartFrame} from './ChartFrame';
 import {getAxisDomain} from './getAxisDomain';
 
 const LIVE_WINDOW_MS = 60_000;
+const CHART_HEIGHT = 140;
+const MIN_LIVE_CHART_HEIGHT = 88;
 
 type Props = {
   /** 'rr' is the tachogram. */
   metric: 'rr' | 'heartRate';
-  rrClean: readonly number[];
+  /** null omits a beat and breaks the line. */
+  rrClean: readonly (number | null)[];
   /** Defines the time axis: `rrClean` sums to less after a missed beat. */
   rrRaw: readonly number[];
   artefactIndexes?: readonly number[];
@@ -38,12 +41,14 @@ function createBeatPoints(
     index--
   ) {
     const rrMs = rrClean[index];
-    points.push({
-      timeFraction: 1 - ageMs / windowMs,
-      value: metric === 'rr' ? rrMs : toHeartRateBpm(rrMs),
-      isCorrected: artefactIndexSet.has(index),
-      isAfterGap: gapIndexSet.has(index),
-    });
+    if (rrMs !== null) {
+      points.push({
+        timeFraction: 1 - ageMs / windowMs,
+        value: metric === 'rr' ? rrMs : toHeartRateBpm(rrMs),
+        isCorrected: artefactIndexSet.has(index),
+        isAfterGap: gapIndexSet.has(index) || rrClean[index - 1] === null,
+      });
+    }
     ageMs += rrRaw[index];
   }
   return points.reverse();
@@ -51,17 +56,15 @@ function createBeatPoints(
 
 function BeatChartView(props: Props) {
   const {t, formatBpm, formatMs} = useLocale();
-  const {title, caption, formatValue, axisStep} =
+  const {title, formatValue, axisStep} =
     props.metric === 'rr'
       ? {
           title: t('chart.tachogram'),
-          caption: t('chart.tachogramLegend'),
           formatValue: formatMs,
           axisStep: 50,
         }
       : {
           title: t('explanations.heartRate.title'),
-          caption: t('units.bpmSymbol'),
           formatValue: formatBpm,
           axisStep: 5,
         };
@@ -85,26 +88,39 @@ function BeatChartView(props: Props) {
       );
 
   return (
-    <Card title={title} caption={caption}>
-      <ChartFrame summary={summary} height={BEAT_PLOT_HEIGHT}>
-        {width =>
-          hasLine ? (
-            <BeatPlot
-              width={width}
-              points={points}
-              yDomain={getAxisDomain(min, max, axisStep)}
-              xLabels={xLabels}
-            />
-          ) : (
-            <AppText variant="label" color="textSecondary" isCentered>
-              {summary}
-            </AppText>
-          )
-        }
-      </ChartFrame>
-    </Card>
+    <ChartFrame
+      summary={summary}
+      height={props.isLive ? MIN_LIVE_CHART_HEIGHT : CHART_HEIGHT}>
+      {(width, height) =>
+        hasLine ? (
+          <BeatPlot
+            width={width}
+            height={height}
+            points={points}
+            yDomain={getAxisDomain(min, max, axisStep)}
+            xLabels={xLabels}
+          />
+        ) : (
+          <AppText variant="label" color="textSecondary" isCentered>
+            {summary}
+          </AppText>
+        )
+      }
+    </ChartFrame>
   );
 }
 
 /** A per-beat line chart. Memoized, so that countdown ticks do not redraw it. */
 export const BeatChart = memo(BeatChartView);
+
+export function TachogramCard(props: Omit<Props, 'metric'>) {
+  const {t} = useLocale();
+  return (
+    <Card
+      title={t('chart.tachogram')}
+      caption={t('chart.tachogramLegend')}
+      isFlexible={props.isLive}>
+      <BeatChart metric="rr" {...props} />
+    </Card>
+  );
+}

@@ -4,7 +4,6 @@ import {useLocale} from '../../contexts/LocaleContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {TEXT_VARIANTS} from '../../theme/layoutTokens';
 
-export const BEAT_PLOT_HEIGHT = 140;
 const MARGIN = {left: 42, right: 6, top: 8, bottom: 24};
 const X_LABEL_ANCHORS = ['start', 'middle', 'end'] as const;
 
@@ -18,6 +17,7 @@ export type BeatPoint = {
 
 type Props = {
   width: number;
+  height: number;
   points: readonly BeatPoint[];
   yDomain: [number, number];
   /** The labels at the start, middle and end of the time axis. */
@@ -26,6 +26,7 @@ type Props = {
 
 export function BeatPlot({
   width,
+  height,
   points,
   yDomain: [yMin, yMax],
   xLabels,
@@ -33,7 +34,7 @@ export function BeatPlot({
   const {colors} = useTheme();
   const {formatNumber} = useLocale();
   const plotWidth = width - MARGIN.left - MARGIN.right;
-  const plotHeight = BEAT_PLOT_HEIGHT - MARGIN.top - MARGIN.bottom;
+  const plotHeight = height - MARGIN.top - MARGIN.bottom;
   const getX = (timeFraction: number) => MARGIN.left + timeFraction * plotWidth;
   const getY = (value: number) =>
     MARGIN.top + ((yMax - value) / (yMax - yMin)) * plotHeight;
@@ -56,7 +57,7 @@ export function BeatPlot({
   };
 
   return (
-    <Svg width={width} height={BEAT_PLOT_HEIGHT}>
+    <Svg width={width} height={height}>
       {[yMin, (yMin + yMax) / 2, yMax].map(tick => (
         <Fragment key={tick}>
           <Line
@@ -80,7 +81,7 @@ export function BeatPlot({
           key={anchor}
           {...labelProps}
           x={getX(index / 2)}
-          y={BEAT_PLOT_HEIGHT - 4}
+          y={height - 4}
           textAnchor={anchor}>
           {xLabels[index]}
         </Text>

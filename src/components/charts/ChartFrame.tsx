@@ -4,27 +4,34 @@ import {StyleSheet, View} from 'react-native';
 type Props = {
   /** Replaces the chart for screen readers. */
   summary: string;
+  /** The minimum; the frame grows with a flexible parent. */
   height: number;
-  /** Called once the available width is known. */
-  children: (width: number) => ReactNode;
+  /** Called once the available size is known. */
+  children: (width: number, height: number) => ReactNode;
 };
 
 export function ChartFrame({summary, height, children}: Props) {
-  const [width, setWidth] = useState(0);
+  const [size, setSize] = useState({width: 0, height});
   return (
     <View
       accessible
       role="img"
       aria-label={summary}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={{height}}>
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      style={[styles.frame, {minHeight: height}]}>
       <View aria-hidden style={styles.content}>
-        {width > 0 && children(width)}
+        {size.width > 0 && children(size.width, size.height)}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1, justifyContent: 'center', pointerEvents: 'none'},
+  frame: {flexGrow: 1},
+  content: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -8,12 +8,21 @@ import {clamp} from '../../utils/math';
 import {AppText} from '../AppText';
 
 const BASE_SIZE = 204;
+const MIN_FLEXIBLE_SIZE = 152;
 const STROKE_WIDTH = 10;
+const CIRCLE_PROPS = {
+  r: (BASE_SIZE - STROKE_WIDTH) / 2,
+  strokeWidth: STROKE_WIDTH,
+};
+const CIRCUMFERENCE = 2 * Math.PI * CIRCLE_PROPS.r;
+const VIEW_BOX = `${-BASE_SIZE / 2} ${-BASE_SIZE / 2} ${BASE_SIZE} ${BASE_SIZE}`;
 
 type Props = {
   fraction: number;
   color?: ColorName;
   isDecorative?: boolean;
+  /** Shrinks to the free height of the screen. */
+  isFlexible?: boolean;
   children: ReactNode;
 };
 
@@ -21,38 +30,37 @@ export function ProgressRing({
   fraction,
   color = 'primary',
   isDecorative,
+  isFlexible,
   children,
 }: Props) {
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
-  const size = BASE_SIZE * clamp(fontScale, 1, MAX_CONSTRAINED_FONT_SCALE);
-  const center = size / 2;
-  const circleProps = {
-    cx: center,
-    cy: center,
-    r: (size - STROKE_WIDTH) / 2,
-    strokeWidth: STROKE_WIDTH,
-  };
-  const circumference = 2 * Math.PI * circleProps.r;
+  const scale = clamp(fontScale, 1, MAX_CONSTRAINED_FONT_SCALE);
+  const size = BASE_SIZE * scale;
+  const minHeight = isFlexible ? MIN_FLEXIBLE_SIZE * scale : size;
   return (
     <View
       accessible={!isDecorative}
-      style={[styles.ring, {width: size, height: size}]}>
+      style={[
+        styles.ring,
+        isFlexible && styles.flexible,
+        {width: size, minHeight, maxHeight: size},
+      ]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
           <Circle
-            {...circleProps}
+            {...CIRCLE_PROPS}
             fill={colors.surface}
             stroke={colors.track}
           />
           {fraction > 0 && (
             <Circle
-              {...circleProps}
+              {...CIRCLE_PROPS}
               fill="none"
               stroke={colors[color]}
               strokeLinecap="round"
-              strokeDasharray={[circumference * fraction, circumference]}
-              transform={`rotate(-90 ${center} ${center})`}
+              strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
+              transform="rotate(-90)"
             />
           )}
         </Svg>
@@ -74,6 +82,7 @@ export function RingText(props: ComponentProps<typeof AppText>) {
 }
 
 const styles = StyleSheet.create({
+  flexible: {flexGrow: 1},
   ring: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -11,6 +11,8 @@ type Props = ViewProps & {
   isTinted?: boolean;
   /** For children that are full-height controls and need no spacing. */
   isCompact?: boolean;
+  /** Grows into the free height of the screen. */
+  isFlexible?: boolean;
 };
 
 export function Card({
@@ -18,6 +20,7 @@ export function Card({
   caption,
   isTinted,
   isCompact,
+  isFlexible,
   style,
   children,
   ...viewProps
@@ -30,6 +33,7 @@ export function Card({
       style={[
         styles.card,
         isCompact && styles.compact,
+        isFlexible && styles.flexible,
         {backgroundColor},
         style,
       ]}>
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  flexible: {flexGrow: 1},
   compact: {gap: 0, paddingVertical: SPACING.xs},
 });

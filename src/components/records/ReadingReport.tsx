@@ -6,7 +6,7 @@ import type {Reading} from '../../domain/records/Reading';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
 import {AppText} from '../AppText';
-import {BeatChart} from '../charts/BeatChart';
+import {TachogramCard} from '../charts/BeatChart';
 import {Button} from '../controls/Button';
 import {SwitchRow} from '../controls/SwitchRow';
 import {ExplanationButton} from '../feedback/ExplanationButton';
@@ -69,8 +69,7 @@ export function ReadingReport({
         </Card>
       )}
       {hasSeries ? (
-        <BeatChart
-          metric="rr"
+        <TachogramCard
           rrClean={reading.rrClean}
           rrRaw={reading.rrRaw}
           artefactIndexes={reading.artefactIndexes}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {listTags} from '../../domain/records/Annotation';
@@ -14,6 +14,8 @@ import {AnnotationEditor} from './AnnotationEditor';
 
 function SessionMetrics({session, recentMeanSwingBpm}: SessionDetail) {
   const {t, formatBpm, formatDateTime, formatNumber, formatPace} = useLocale();
+  // The first cycle never has a swing.
+  const hasTwoCycles = session.durationSec * session.paceBpm >= 2 * 60;
   return (
     <>
       <View>
@@ -36,13 +38,22 @@ function SessionMetrics({session, recentMeanSwingBpm}: SessionDetail) {
           label={t('summary.breaths')}
           value={formatNumber(session.breathCount)}
         />
-        {session.sensorUsed && (
+        {session.meanSwingBpm !== null && (
           <StatCard
             label={t('summary.meanSwing')}
             value={formatBpm(session.meanSwingBpm)}
           />
         )}
       </StatRow>
+      {session.sensorUsed && session.meanSwingBpm === null && (
+        <AppText variant="label" color="textSecondary" isCentered>
+          {t(
+            hasTwoCycles
+              ? 'summary.noSwing.poorSignal'
+              : 'summary.noSwing.tooShort',
+          )}
+        </AppText>
+      )}
       {recentMeanSwingBpm !== null && (
         <AppText variant="label" color="textSecondary" isCentered>
           {t('summary.recentSwing', {value: formatBpm(recentMeanSwingBpm)})}
@@ -76,11 +87,15 @@ function SessionAnnotation({session, annotation}: SessionDetail) {
   );
 }
 
-/** The metrics, tags and note of a stored session. */
-export function SessionReport({detail}: {detail: SessionDetail}) {
+/** The metrics, tags and note of a stored session. `children` follows the metrics. */
+export function SessionReport({
+  detail,
+  children,
+}: PropsWithChildren<{detail: SessionDetail}>) {
   return (
     <>
       <SessionMetrics {...detail} />
+      {children}
       <SessionAnnotation {...detail} />
       {detail.session.sensorUsed && <ExplanationButton terms={['swing']} />}
     </>

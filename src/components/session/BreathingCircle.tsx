@@ -10,7 +10,7 @@ import {useCyclePosition, useDiscStyle} from './breathingAnimation';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 // Diameters in dp. The free height of the screen selects one in this range.
-const MIN_DIAMETER = 170;
+const MIN_DIAMETER = 160;
 const MAX_DIAMETER = 300;
 const MIN_LARGE_TEXT_DIAMETER = 270;
 

@@ -5,6 +5,7 @@ import {useStrap} from '../../hooks/useStrap';
 import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
 import {SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
+import {BeatChart} from '../charts/BeatChart';
 import {ProgressBar} from '../charts/ProgressBar';
 import {ExplanationButton} from '../feedback/ExplanationButton';
 import {Card} from '../layout/Card';
@@ -17,11 +18,18 @@ import {
 
 const FULL_BAR_SWING_BPM = 30;
 
-export function CoherencePanel({swingTracker}: {swingTracker: SwingTracker}) {
+type Props = {
+  swingTracker: SwingTracker;
+  /** Adds the heart-rate curve of the last 60 s. */
+  hasCurve?: boolean;
+};
+
+export function CoherencePanel({swingTracker, hasCurve}: Props) {
   const {t, formatBpm, formatNumber} = useLocale();
   const {status} = useStrap();
   const {title, message} = useStrapStatusText(status);
-  const {swingBpm} = useObservableState(swingTracker);
+  const {swingBpm, isSignalPoor, rrRaw, rrAccepted} =
+    useObservableState(swingTracker);
 
   if (status !== 'receiving') {
     return (
@@ -33,8 +41,17 @@ export function CoherencePanel({swingTracker}: {swingTracker: SwingTracker}) {
       </Card>
     );
   }
+  if (isSignalPoor) {
+    return (
+      <Card title={t('result.poorSignalShort')} aria-live="polite">
+        <AppText variant="label" color="textSecondary">
+          {t('player.poorSignalHint')}
+        </AppText>
+      </Card>
+    );
+  }
   return (
-    <Card>
+    <Card isFlexible={hasCurve}>
       <Row isJustified>
         <LiveHeartRate />
         {swingBpm === null ? (
@@ -60,6 +77,14 @@ export function CoherencePanel({swingTracker}: {swingTracker: SwingTracker}) {
           {formatNumber(FULL_BAR_SWING_BPM)}
         </AppText>
       </Row>
+      {hasCurve && (
+        <BeatChart
+          metric="heartRate"
+          isLive
+          rrRaw={rrRaw}
+          rrClean={rrAccepted}
+        />
+      )}
     </Card>
   );
 }

@@ -1,18 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../contexts/LocaleContext';
 import {getPhaseCue} from '../../domain/breathing/Cue';
+import {getSessionKind} from '../../domain/records/Session';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useObservableState} from '../../hooks/useObservableState';
-import {formatDuration} from '../../i18n/textFormat';
+import {formatDuration, joinDetails} from '../../i18n/textFormat';
 import type {BreathingSessionController} from '../../tasks/breathing/BreathingSessionController';
 import {SPACING} from '../../theme/layoutTokens';
 import {toCountdownSec} from '../../utils/countdown';
 import {AppText} from '../AppText';
 import {BreathingCircle} from './BreathingCircle';
 
-/** The breathing circle, the phase countdown and the remaining time. */
+/** The breathing circle, the phase countdown and the session time. */
 export function Pacer({controller}: {controller: BreathingSessionController}) {
-  const {t, formatNumber} = useLocale();
+  const {t, formatNumber, formatPace} = useLocale();
   const clock = useObservableState(controller);
   const {status, pacerPosition, elapsedMs} = clock;
 
@@ -23,9 +24,21 @@ export function Pacer({controller}: {controller: BreathingSessionController}) {
   const phaseRemainingMs = pacerPosition
     ? pacerPosition.phaseDurationMs - pacerPosition.phaseElapsedMs
     : -elapsedMs;
-  const remainingSec = toCountdownSec(
-    controller.durationMs - Math.max(elapsedMs, 0),
-  );
+  const activeMs = Math.max(elapsedMs, 0);
+  // Coherence Live runs until Stop, so its remaining time is only a limit.
+  const timeText =
+    getSessionKind(controller.plan) === 'paced'
+      ? joinDetails(
+          formatPace(controller.plan.paceBpm),
+          t('player.elapsed', {
+            time: formatDuration(Math.floor(activeMs / 1000)),
+          }),
+        )
+      : t('units.timeLeft', {
+          time: formatDuration(
+            toCountdownSec(controller.durationMs - activeMs),
+          ),
+        });
   useAnnouncement(label);
 
   return (
@@ -36,7 +49,7 @@ export function Pacer({controller}: {controller: BreathingSessionController}) {
         countdownText={formatNumber(toCountdownSec(phaseRemainingMs))}
       />
       <AppText color="textSecondary" isCentered>
-        {t('units.timeLeft', {time: formatDuration(remainingSec)})}
+        {timeText}
       </AppText>
     </View>
   );

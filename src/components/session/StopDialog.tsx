@@ -8,6 +8,12 @@ type Props = {session: BreathingSession; onClose: () => void};
 /** Asks whether to stop a paused session. Only "Keep breathing" resumes it. */
 export function StopDialog({session, onClose}: Props) {
   const {t} = useLocale();
+  const saveMessage = t(
+    session.recorder.hasMinimumDuration()
+      ? 'player.stopSavedMessage'
+      : 'player.stopUnsavedMessage',
+  );
+  const isSweep = session.controller.plan.mode === 'resonance';
 
   function resumeSession() {
     onClose();
@@ -17,11 +23,9 @@ export function StopDialog({session, onClose}: Props) {
   return (
     <Dialog
       title={t('player.stopTitle')}
-      message={t(
-        session.recorder.hasMinimumDuration()
-          ? 'player.stopSavedMessage'
-          : 'player.stopUnsavedMessage',
-      )}
+      message={
+        isSweep ? `${t('resonance.stopMessage')} ${saveMessage}` : saveMessage
+      }
       onDismiss={onClose}>
       <Button label={t('player.stopConfirm')} onPress={session.stopSession} />
       <Button

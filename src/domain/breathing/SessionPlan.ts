@@ -67,6 +67,15 @@ export function getPlanDurationMs({blocks}: SessionPlan): number {
   return sum(blocks.map(({durationMs}) => durationMs));
 }
 
+/** A block can end during the final hold of its last cycle, which shortens that cycle. */
+export function getCycleDurationMs(
+  {protocol, durationMs}: SessionBlock,
+  cycleIndex: number,
+): number {
+  const cycleMs = getCycleSec(protocol) * 1000;
+  return Math.min(cycleMs, durationMs - cycleIndex * cycleMs);
+}
+
 /** At or after the plan's end, returns the position of its last millisecond. */
 export function getPacerPosition(
   {blocks}: SessionPlan,

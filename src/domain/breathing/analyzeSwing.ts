@@ -1,61 +1,72 @@
-import {max, min} from 'simple-statistics';
+import {max, min, sum} from 'simple-statistics';
 import {calculateMean} from '../../utils/math';
 import {correctArtefacts} from '../hrv/correctArtefacts';
 import {toHeartRateBpm} from '../hrv/toHeartRateBpm';
 
-/** A raw RR interval and the pacer cycle in which its packet arrived. */
-export type PacedBeat = {rrMs: number; cycleIndex: number};
+const MIN_COVERAGE_PERCENT = 70;
 
-export type SwingAnalysis = {
-  /** Empty when fewer than 2 beats are valid. */
-  rrClean: number[];
-  beatCount: number;
-  artefactCount: number;
-  /** Maximum minus minimum heart rate of each usable cycle, by `cycleIndex`. */
-  cycleSwingsBpm: Map<number, number>;
+/** One pacer cycle, with the raw RR intervals whose packets arrived in it. */
+export type PacedCycle = {
+  blockIndex: number;
+  /** 0 for the first cycle of a block. */
+  cycleIndex: number;
+  /** The part of the cycle that lies within the session. */
+  durationMs: number;
+  rrRaw: number[];
+  /** 'clock' is a pause, the background or Stop. */
+  interruption: 'clock' | 'signal' | null;
 };
 
-/** Analyzes one block. Its first cycle and the interrupted ones are unusable. */
-export function analyzeSwing(
-  beats: readonly PacedBeat[],
-  interruptedCycleIndexes: ReadonlySet<number>,
-): SwingAnalysis {
-  const correction = correctArtefacts(beats.map(({rrMs}) => rrMs));
-  const rrClean = correction?.rrClean ?? [];
+export type CycleAnalysis = PacedCycle & {
+  /** Indexes into `rrRaw`. */
+  artefactIndexes: number[];
+  /** The sum of the intervals that are not artefacts. */
+  acceptedMs: number;
+  /** Maximum minus minimum heart rate; null for an unusable cycle. */
+  swingBpm: number | null;
+};
 
-  const heartRatesByCycle = new Map<number, number[]>();
-  rrClean.forEach((rrMs, index) => {
-    const {cycleIndex} = beats[index];
-    const heartRatesBpm = heartRatesByCycle.get(cycleIndex) ?? [];
-    heartRatesBpm.push(toHeartRateBpm(rrMs));
-    heartRatesByCycle.set(cycleIndex, heartRatesBpm);
-  });
-
-  const cycleSwingsBpm = new Map<number, number>();
-  for (const [cycleIndex, heartRatesBpm] of heartRatesByCycle) {
-    if (
-      cycleIndex > 0 &&
-      !interruptedCycleIndexes.has(cycleIndex) &&
-      heartRatesBpm.length >= 2
-    ) {
-      cycleSwingsBpm.set(cycleIndex, max(heartRatesBpm) - min(heartRatesBpm));
-    }
-  }
-
-  return {
-    rrClean,
-    beatCount: beats.length,
-    artefactCount: correction?.artefactIndexes.length ?? beats.length,
-    cycleSwingsBpm,
-  };
+/** Missing and interpolated beats flatten the heart rate, and so understate the swing. */
+export function hasSufficientCoverage(
+  acceptedMs: number,
+  durationMs: number,
+): boolean {
+  return acceptedMs * 100 >= MIN_COVERAGE_PERCENT * durationMs;
 }
 
-/** Returns null when `analyses` has no usable cycle. */
+/** Corrects the beats of consecutive `cycles` as one series, then analyzes each cycle. */
+export function analyzeSwing(cycles: readonly PacedCycle[]): CycleAnalysis[] {
+  const rrRaw = cycles.flatMap(cycle => cycle.rrRaw);
+  const correction = correctArtefacts(rrRaw);
+  const artefactIndexSet = new Set(correction?.artefactIndexes ?? rrRaw.keys());
+  const heartRatesBpm = correction?.rrClean.map(toHeartRateBpm) ?? [];
+
+  let endIndex = 0;
+  return cycles.map(cycle => {
+    const startIndex = endIndex;
+    endIndex += cycle.rrRaw.length;
+    const isArtefact = (index: number) =>
+      artefactIndexSet.has(startIndex + index);
+    const acceptedMs = sum(
+      cycle.rrRaw.filter((_, index) => !isArtefact(index)),
+    );
+    const isUsable =
+      cycle.cycleIndex > 0 &&
+      cycle.interruption === null &&
+      hasSufficientCoverage(acceptedMs, cycle.durationMs);
+    const cycleRatesBpm = heartRatesBpm.slice(startIndex, endIndex);
+    return {
+      ...cycle,
+      artefactIndexes: [...cycle.rrRaw.keys()].filter(isArtefact),
+      acceptedMs,
+      swingBpm: isUsable ? max(cycleRatesBpm) - min(cycleRatesBpm) : null,
+    };
+  });
+}
+
+/** Returns null when `cycles` has no usable cycle. */
 export function calculateMeanSwing(
-  analyses: readonly SwingAnalysis[],
+  cycles: readonly CycleAnalysis[],
 ): number | null {
-  const swingsBpm = analyses.flatMap(({cycleSwingsBpm}) => [
-    ...cycleSwingsBpm.values(),
-  ]);
-  return calculateMean(swingsBpm);
+  return calculateMean(cycles.flatMap(({swingBpm}) => swingBpm ?? []));
 }

@@ -74,5 +74,7 @@ export const RESONANCE_BLOCKS_SCHEMA = v.array(
     paceBpm: v.picklist(RESONANCE_PACES_BPM),
     meanSwingBpm: v.nullable(MAGNITUDE_SCHEMA),
     isFlagged: v.boolean(),
+    // Absent in results of schema version 1.
+    isInterrupted: v.optional(v.boolean(), false),
   }),
-) satisfies v.GenericSchema<ResonanceBlock[]>;
+) satisfies v.GenericSchema<unknown, ResonanceBlock[]>;

@@ -1,7 +1,7 @@
-import {mean} from 'simple-statistics';
+import {mean, sum} from 'simple-statistics';
 import {
   calculateMeanSwing,
-  type SwingAnalysis,
+  type CycleAnalysis,
 } from '../breathing/analyzeSwing';
 import {createPacedProtocol} from '../breathing/protocols';
 import {createSessionBlock, type SessionPlan} from '../breathing/SessionPlan';
@@ -11,6 +11,8 @@ export const RESONANCE_PACES_BPM = [4.5, 5, 5.5, 6, 6.5];
 
 const BLOCK_DURATION_MINUTES = 2;
 const MAX_ARTEFACT_PERCENT = 10;
+const MIN_CONCLUSIVE_LEAD_BPM = 1;
+const MIN_CONCLUSIVE_BLOCK_COUNT = 3;
 // Means of equal swings over different cycle counts can differ by rounding.
 const TIE_TOLERANCE_BPM = 1e-9;
 
@@ -18,6 +20,8 @@ export type ResonanceBlock = {
   paceBpm: number;
   meanSwingBpm: number | null;
   isFlagged: boolean;
+  /** The flag is due to pauses or the background, not to the signal. */
+  isInterrupted: boolean;
 };
 
 export type SweepEvaluation = {
@@ -44,22 +48,41 @@ export const RESONANCE_PLAN: SessionPlan = {
 
 function evaluateBlock(
   paceBpm: number,
-  analysis: SwingAnalysis,
+  cycles: readonly CycleAnalysis[],
 ): ResonanceBlock {
   const cycleCount = paceBpm * BLOCK_DURATION_MINUTES;
+  const beatCount = sum(cycles.map(({rrRaw}) => rrRaw.length));
+  const artefactCount = sum(
+    cycles.map(({artefactIndexes}) => artefactIndexes.length),
+  );
+  const usableCount = cycles.filter(({swingBpm}) => swingBpm !== null).length;
+  // `cycles` has no entry for a cycle that passed in the background.
+  const pacedCount = cycles.filter(
+    ({cycleIndex, interruption}) => cycleIndex > 0 && interruption !== 'clock',
+  ).length;
+  const clockLossCount = cycleCount - 1 - pacedCount;
+  const signalLossCount = pacedCount - usableCount;
+
   const hasTooManyArtefacts =
-    analysis.artefactCount * 100 > MAX_ARTEFACT_PERCENT * analysis.beatCount;
-  const hasTooFewCycles = analysis.cycleSwingsBpm.size < cycleCount / 2;
+    artefactCount * 100 > MAX_ARTEFACT_PERCENT * beatCount;
+  const hasTooFewCycles = usableCount < cycleCount / 2;
   return {
     paceBpm,
-    meanSwingBpm: calculateMeanSwing([analysis]),
+    meanSwingBpm: calculateMeanSwing(cycles),
     isFlagged: hasTooManyArtefacts || hasTooFewCycles,
+    isInterrupted:
+      hasTooFewCycles &&
+      !hasTooManyArtefacts &&
+      clockLossCount > signalLossCount,
   };
+}
+
+function getSwingBpm({meanSwingBpm}: ResonanceBlock): number {
+  return meanSwingBpm ?? 0;
 }
 
 // A tie goes to the pace nearest `DEFAULT_PACE_BPM`, then to the slower one.
 function selectBestPace(blocks: readonly ResonanceBlock[]): number | null {
-  const getSwingBpm = (block: ResonanceBlock) => block.meanSwingBpm ?? 0;
   const getDistanceBpm = (paceBpm: number) =>
     Math.abs(paceBpm - DEFAULT_PACE_BPM);
   const candidates = blocks.filter(block => !block.isFlagged);
@@ -74,12 +97,28 @@ function selectBestPace(blocks: readonly ResonanceBlock[]): number | null {
   return bestPacesBpm[0] ?? null;
 }
 
-/** `blockAnalyses` has one entry per block of `RESONANCE_PLAN`. */
+/** `cycles` are those of a completed `RESONANCE_PLAN`. */
 export function evaluateSweep(
-  blockAnalyses: readonly SwingAnalysis[],
+  cycles: readonly CycleAnalysis[],
 ): SweepEvaluation {
   const blocks = RESONANCE_PACES_BPM.map((paceBpm, index) =>
-    evaluateBlock(paceBpm, blockAnalyses[index]),
+    evaluateBlock(
+      paceBpm,
+      cycles.filter(({blockIndex}) => blockIndex === index),
+    ),
   );
   return {blocks, bestPaceBpm: selectBestPace(blocks)};
+}
+
+/** Whether `blocks` supports its best pace too weakly to name it with confidence. */
+export function isInconclusive(blocks: readonly ResonanceBlock[]): boolean {
+  const swingsBpm = blocks
+    .filter(block => !block.isFlagged)
+    .map(getSwingBpm)
+    .sort((left, right) => right - left);
+  return (
+    swingsBpm.length < MIN_CONCLUSIVE_BLOCK_COUNT ||
+    swingsBpm[0] - swingsBpm[1] < MIN_CONCLUSIVE_LEAD_BPM - TIE_TOLERANCE_BPM ||
+    blocks.some(block => getSwingBpm(block) > swingsBpm[0])
+  );
 }

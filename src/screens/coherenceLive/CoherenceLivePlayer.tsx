@@ -1,4 +1,3 @@
-import {BeatChart} from '../../components/charts/BeatChart';
 import {CoherencePanel} from '../../components/session/CoherencePanel';
 import {SessionPlayer} from '../../components/session/SessionPlayer';
 import {
@@ -6,15 +5,6 @@ import {
   MAX_SESSION_DURATION_MINUTES,
 } from '../../domain/breathing/SessionPlan';
 import {useBreathingSession} from '../../hooks/useBreathingSession';
-import {useObservableState} from '../../hooks/useObservableState';
-import type {SwingTracker} from '../../tasks/breathing/SwingTracker';
-
-function HeartRateCurve({swingTracker}: {swingTracker: SwingTracker}) {
-  const {rrRaw, rrClean} = useObservableState(swingTracker);
-  return (
-    <BeatChart metric="heartRate" isLive rrRaw={rrRaw} rrClean={rrClean} />
-  );
-}
 
 type Props = {paceBpm: number; onSaved: (sessionId: string) => void};
 
@@ -28,8 +18,7 @@ export function CoherenceLivePlayer({paceBpm, onSaved}: Props) {
       session={session}
 
       onSaved={onSaved}>
-      <CoherencePanel swingTracker={session.swingTracker} />
-      <HeartRateCurve swingTracker={session.swingTracker} />
+      <CoherencePanel swingTracker={session.swingTracker} hasCurve />
     </SessionPlayer>
   );
 }

@@ -7,14 +7,29 @@ import {listTags} from '../../domain/records/Annotation';
 import {isBaselineEligible} from '../../domain/records/Reading';
 import {getSessionKind} from '../../domain/records/Session';
 import {parseWallClockTime} from '../../domain/time/recordTime';
+import type {ResonanceResult} from '../../domain/training/resonance';
+import type {Localization} from '../../i18n/createLocalization';
 import {formatDuration, joinDetails} from '../../i18n/textFormat';
 import type {HistoryEntry} from '../../storage/historyRepository';
 
+function describeSweep(
+  result: ResonanceResult | null,
+  {t, formatPace}: Localization,
+): string {
+  if (!result) {
+    return t('resonance.notFinished');
+  }
+  return result.bestPaceBpm === null
+    ? t('result.poorSignalShort')
+    : `${t('resonance.best')} ${formatPace(result.bestPaceBpm)}`;
+}
+
 function HistoryRowView({
-  entry: {recordType, record, tags},
+  entry: {recordType, record, tags, sweepResult},
 }: {
   entry: HistoryEntry;
 }) {
+  const localization = useLocale();
   const {
     t,
     formatBpm,
@@ -22,7 +37,7 @@ function HistoryRowView({
     formatExclusionReason,
     formatMs,
     formatTag,
-  } = useLocale();
+  } = localization;
   const navigation = useNavigation();
   const tagLabels = listTags(tags).map(formatTag);
   const commonProps = {
@@ -42,8 +57,10 @@ function HistoryRowView({
           formatDuration(record.durationSec),
         )}
         detail={joinDetails(
-          record.meanSwingBpm !== null &&
-            t('player.swing', {value: formatBpm(record.meanSwingBpm)}),
+          record.mode === 'resonance'
+            ? describeSweep(sweepResult, localization)
+            : record.meanSwingBpm !== null &&
+                t('player.swing', {value: formatBpm(record.meanSwingBpm)}),
           ...tagLabels,
         )}
       />

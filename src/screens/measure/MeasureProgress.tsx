@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {AppText} from '../../components/AppText';
-import {BeatChart} from '../../components/charts/BeatChart';
+import {TachogramCard} from '../../components/charts/BeatChart';
 import {ProgressRing, RingText} from '../../components/charts/ProgressRing';
 import {ExplanationButton} from '../../components/feedback/ExplanationButton';
-import {StatusCard} from '../../components/feedback/StatusCard';
 import {Icon} from '../../components/Icon';
+import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {StatCard, StatRow} from '../../components/StatCard';
 import {useLocale} from '../../contexts/LocaleContext';
@@ -31,8 +31,10 @@ export function MeasureProgress({state, options}: Props) {
 
   return (
     <>
-      <ProgressRing fraction={1 - recordingRemainingSec / options.lengthSec}>
-        <RingText color="textSecondary">
+      <ProgressRing
+        isFlexible
+        fraction={1 - recordingRemainingSec / options.lengthSec}>
+        <RingText variant="label" color="textSecondary">
           {stage === 'settling'
             ? t('measure.settling', {time: remainingTimeText})
             : t('units.timeLeft', {
@@ -44,26 +46,29 @@ export function MeasureProgress({state, options}: Props) {
         </RingText>
         <Row>
           <Icon name="heart" size={16} color="error" />
-          <RingText color="textSecondary">{t('units.bpmSymbol')}</RingText>
+          <RingText variant="label" color="textSecondary">
+            {t('units.bpmSymbol')}
+          </RingText>
         </Row>
       </ProgressRing>
       {stage === 'reconnecting' ? (
-        <StatusCard
-          icon="access-point-off"
+        <Card
+          aria-live="polite"
           title={t(
             isBluetoothOn
               ? 'measure.reconnectingTitle'
               : 'sensor.states.poweredOff.title',
-          )}
-          message={t('measure.reconnectingMessage', {time: remainingTimeText})}
-        />
+          )}>
+          <AppText variant="label" color="textSecondary">
+            {t('measure.reconnectingMessage', {time: remainingTimeText})}
+          </AppText>
+        </Card>
       ) : (
         <AppText isCentered>
           {t(`measure.instructions.${options.position}`)}
         </AppText>
       )}
-      <BeatChart
-        metric="rr"
+      <TachogramCard
         isLive
         rrClean={rrClean}
         rrRaw={rrRaw}

@@ -24,7 +24,9 @@ export function ResonanceSweepScreen({
   if (isStarted) {
     return (
       <SweepPlayer
-        onCompleted={() => navigation.popTo('ResonanceFinder')}
+        onCompleted={completedSessionId =>
+          navigation.popTo('ResonanceFinder', {completedSessionId})
+        }
         onStopped={sessionId =>
           navigation.replace('SessionSummary', {sessionId})
         }

@@ -1,3 +1,4 @@
+import {AppText} from '../../components/AppText';
 import {ProgressBar} from '../../components/charts/ProgressBar';
 import {Card} from '../../components/layout/Card';
 import {CoherencePanel} from '../../components/session/CoherencePanel';
@@ -7,7 +8,10 @@ import {
   RESONANCE_PACES_BPM,
   RESONANCE_PLAN,
 } from '../../domain/training/resonance';
-import {useBreathingSession} from '../../hooks/useBreathingSession';
+import {
+  useBreathingSession,
+  useIsResumeBlocked,
+} from '../../hooks/useBreathingSession';
 import {useObservableState} from '../../hooks/useObservableState';
 import type {BreathingSessionController} from '../../tasks/breathing/BreathingSessionController';
 
@@ -26,11 +30,16 @@ function SweepProgress({controller}: {controller: BreathingSessionController}) {
   );
 }
 
-type Props = {onCompleted: () => void; onStopped: (sessionId: string) => void};
+type Props = {
+  onCompleted: (sessionId: string) => void;
+  onStopped: (sessionId: string) => void;
+};
 
 export function SweepPlayer({onCompleted, onStopped}: Props) {
   const session = useBreathingSession(RESONANCE_PLAN, {isStrapUsed: true});
   const {controller, swingTracker} = session;
+  const {t} = useLocale();
+  const isResumeBlocked = useIsResumeBlocked(session);
 
   return (
     <SessionPlayer
@@ -38,11 +47,17 @@ export function SweepPlayer({onCompleted, onStopped}: Props) {
 
       onSaved={sessionId =>
         controller.getState().status === 'completed'
-          ? onCompleted()
+          ? onCompleted(sessionId)
           : onStopped(sessionId)
       }>
       <CoherencePanel swingTracker={swingTracker} />
-      <SweepProgress controller={controller} />
+      {isResumeBlocked ? (
+        <AppText role="alert" variant="labelBold" isCentered>
+          {t('resonance.signalPause')}
+        </AppText>
+      ) : (
+        <SweepProgress controller={controller} />
+      )}
     </SessionPlayer>
   );
 }

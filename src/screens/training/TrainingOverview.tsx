@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {ProgressRing, RingText} from '../../components/charts/ProgressRing';
 import {Button} from '../../components/controls/Button';
+import {Icon} from '../../components/Icon';
 import {StatCard, StatRow} from '../../components/StatCard';
 import {StreakCard} from '../../components/StreakCard';
 import {useLocale} from '../../contexts/LocaleContext';
@@ -33,16 +34,22 @@ export function TrainingOverview({
         <RingText color="textSecondary">
           {t('training.week', {week: trainingProgress.weekIndex + 1})}
         </RingText>
-        <RingText variant="display">
-          {formatNumber(trainingProgress.completedMinutes)}
-        </RingText>
-        <RingText color="textSecondary">
-          {t('training.goalToday', {
-            goal: formatMinutes(trainingProgress.goalMin),
-          })}
-        </RingText>
-        {trainingProgress.isGoalMet && (
-          <RingText variant="labelBold">{t('training.goalMet')}</RingText>
+        {trainingProgress.isGoalMet ? (
+          <>
+            <Icon name="check" size={44} color="success" />
+            <RingText variant="heading">{t('training.goalMet')}</RingText>
+          </>
+        ) : (
+          <>
+            <RingText variant="display">
+              {formatNumber(trainingProgress.completedMinutes)}
+            </RingText>
+            <RingText color="textSecondary">
+              {t('training.goalToday', {
+                goal: formatMinutes(trainingProgress.goalMin),
+              })}
+            </RingText>
+          </>
         )}
       </ProgressRing>
       <StatRow>

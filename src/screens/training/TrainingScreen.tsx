@@ -24,6 +24,9 @@ export function TrainingScreen({navigation}: TabScreenProps<'Training'>) {
         {trainingProgress => (
           <>
             <TrainingOverview trainingProgress={trainingProgress} />
+            <AppText variant="label" color="textSecondary" isCentered>
+              {t('training.goalHint')}
+            </AppText>
             <ListRow
               icon="magnify"
               title={t('sessionNames.resonance')}

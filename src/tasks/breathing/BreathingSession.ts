@@ -72,7 +72,11 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
 
   pauseSession = (): void => this.controller.pauseSession();
 
-  resumeSession = (): void => this.controller.resumeSession();
+  resumeSession = (): void => {
+    if (!this.isRequiredSignalMissing()) {
+      this.controller.resumeSession();
+    }
+  };
 
   stopSession = (): void => this.controller.stopSession();
 
@@ -142,10 +146,10 @@ export class BreathingSession extends ObservableState<BreathingSessionState> {
       this.isRequiredSignalMissing() &&
       this.controller.getState().status === 'running'
     ) {
-      this.signalTimer ??= setTimeout(
-        this.pauseSession,
-        SWEEP_SIGNAL_TIMEOUT_MS,
-      );
+      this.signalTimer ??= setTimeout(() => {
+        this.pauseSession();
+        this.playCue('alert');
+      }, SWEEP_SIGNAL_TIMEOUT_MS);
     } else {
       this.clearSignalTimer();
     }

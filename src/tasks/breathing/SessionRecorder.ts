@@ -70,20 +70,20 @@ export class SessionRecorder extends ObservableState<SaveStatus> {
   private writeRecord(): Promise<void> {
     const {plan} = this.controller;
     const {status, elapsedMs} = this.controller.getState();
-    const blockAnalyses = this.swingTracker.analyzeBlocks();
+    const cycles = this.swingTracker.analyzeCycles();
     const session = createSession(plan, {
       id: this.sessionId,
       startedAtEpochMs: this.startedAtEpochMs,
       elapsedMs,
-      meanSwingBpm: calculateMeanSwing(blockAnalyses),
-      sensorUsed: blockAnalyses.some(({beatCount}) => beatCount > 0),
+      meanSwingBpm: calculateMeanSwing(cycles),
+      sensorUsed: cycles.some(({rrRaw}) => rrRaw.length > 0),
     });
     const isCompletedSweep =
       plan.mode === 'resonance' && status === 'completed';
     return saveSession(
       this.store,
       session,
-      isCompletedSweep ? evaluateSweep(blockAnalyses) : null,
+      isCompletedSweep ? evaluateSweep(cycles) : null,
     );
   }
 }

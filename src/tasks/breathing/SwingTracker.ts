@@ -1,115 +1,123 @@
 import {
   analyzeSwing,
-  type PacedBeat,
-  type SwingAnalysis,
+  type CycleAnalysis,
+  type PacedCycle,
 } from '../../domain/breathing/analyzeSwing';
-import type {PacerPosition} from '../../domain/breathing/SessionPlan';
+import {
+  getCycleDurationMs,
+  type PacerPosition,
+} from '../../domain/breathing/SessionPlan';
+import {
+  type LiveSwing,
+  summarizeLiveSwing,
+} from '../../domain/breathing/summarizeLiveSwing';
 import {ObservableState} from '../../utils/ObservableState';
 import type {BreathingSessionController} from './BreathingSessionController';
 
-// Covers the 60 s curve and the neighbors that classify its oldest beats.
-const TRAILING_WINDOW_MS = 70_000;
+// Covers the 60 s curve at 6.5 breaths per minute, and one cycle before it.
+const WINDOW_CYCLE_COUNT = 9;
 
-type LiveSwing = {
-  /** The swing of the last complete cycle; null when that cycle is unusable. */
-  swingBpm: number | null;
-  /** The intervals of the trailing window. */
-  rrRaw: number[];
-  rrClean: number[];
-};
-
-type BlockLog = {beats: PacedBeat[]; interruptedCycleIndexes: Set<number>};
-
-/** Assigns beats to pacer cycles. Live values use a trailing window, so their cost is constant. */
+/** Assigns beats to pacer cycles. Only a trailing window is reanalyzed, so the cost is constant. */
 export class SwingTracker extends ObservableState<LiveSwing> {
-  private readonly blockLogs: BlockLog[];
-  private trailingBeats: (PacedBeat & {
-    blockIndex: number;
-    elapsedMs: number;
-  })[] = [];
-  /** null before the first beat and after signal loss. */
-  private lastBeatPosition: PacerPosition | null = null;
-  private wasClockInterrupted = false;
+  private readonly cycles: PacedCycle[] = [];
+  private readonly analyses: CycleAnalysis[] = [];
+  private hasSignal = false;
+  /** The number of beats since the last interruption. */
+  private curveBeatCount = 0;
 
   constructor(private readonly controller: BreathingSessionController) {
-    super({swingBpm: null, rrRaw: [], rrClean: []});
-    this.blockLogs = controller.plan.blocks.map(() => ({
-      beats: [],
-      interruptedCycleIndexes: new Set(),
-    }));
+    super(summarizeLiveSwing([], 0));
   }
 
-  /** The current cycle is unusable until the session completes. */
-  analyzeBlocks(): SwingAnalysis[] {
-    const {status, pacerPosition} = this.controller.getState();
-    return this.blockLogs.map((log, blockIndex) => {
-      const unusableCycleIndexes = new Set(log.interruptedCycleIndexes);
-      if (status !== 'completed' && pacerPosition?.blockIndex === blockIndex) {
-        unusableCycleIndexes.add(pacerPosition.cycleIndex);
-      }
-      return analyzeSwing(log.beats, unusableCycleIndexes);
-    });
+  /** The current cycle has no swing until the session completes. */
+  analyzeCycles(): CycleAnalysis[] {
+    this.analyzeWindow();
+    const isCompleted = this.controller.getState().status === 'completed';
+    return this.analyses.map(analysis =>
+      analysis === this.analyses.at(-1) && !isCompleted
+        ? {...analysis, swingBpm: null}
+        : analysis,
+    );
   }
 
   addBeats(rrIntervalsMs: readonly number[]): void {
-    const {status, pacerPosition, elapsedMs} = this.controller.getState();
-    if (status !== 'running' || !pacerPosition) {
-      return;
+    this.hasSignal = true;
+    const cycle = this.cycles.at(-1);
+    if (cycle && this.controller.getState().status === 'running') {
+      cycle.rrRaw = [...cycle.rrRaw, ...rrIntervalsMs];
+      this.curveBeatCount += rrIntervalsMs.length;
+      this.publishState();
     }
-    if (!this.lastBeatPosition) {
-      // The signal began partway through this cycle.
-      this.markInterrupted(pacerPosition);
-    }
-    this.lastBeatPosition = pacerPosition;
-
-    const {blockIndex, cycleIndex} = pacerPosition;
-    const log = this.blockLogs[blockIndex];
-    const beats = rrIntervalsMs.map(rrMs => ({
-      rrMs,
-      cycleIndex,
-      blockIndex,
-      elapsedMs,
-    }));
-    log.beats.push(...beats);
-    this.trailingBeats = [...this.trailingBeats, ...beats].filter(
-      beat =>
-        beat.blockIndex === blockIndex &&
-        elapsedMs - beat.elapsedMs <= TRAILING_WINDOW_MS,
-    );
-
-    const {rrClean, cycleSwingsBpm} = analyzeSwing(
-      this.trailingBeats,
-      log.interruptedCycleIndexes,
-    );
-    this.setState({
-      rrRaw: this.trailingBeats.map(({rrMs}) => rrMs),
-      rrClean,
-      swingBpm: cycleSwingsBpm.get(cycleIndex - 1) ?? null,
-    });
   }
 
   handleClockChange(): void {
     const {status, pacerPosition} = this.controller.getState();
-    const isClockInterrupted = status !== 'running' && status !== 'completed';
-    // The clock advances in the background, so it can resume in another cycle.
-    if (isClockInterrupted || this.wasClockInterrupted) {
-      this.markInterrupted(pacerPosition);
+    const cycle = this.cycles.at(-1);
+    if (
+      pacerPosition &&
+      (pacerPosition.cycleIndex !== cycle?.cycleIndex ||
+        pacerPosition.blockIndex !== cycle.blockIndex)
+    ) {
+      this.startCycle(pacerPosition);
     }
-    this.wasClockInterrupted = isClockInterrupted;
+    if (status === 'paused' || status === 'backgrounded') {
+      this.interruptCycles(this.cycles.slice(-1), 'clock');
+    }
+    if (status === 'backgrounded') {
+      // The link closes in the background, without a loss event.
+      this.hasSignal = false;
+    }
   }
 
   handleSignalLoss(): void {
-    this.markInterrupted(this.lastBeatPosition);
-    this.lastBeatPosition = null;
-    this.trailingBeats = [];
-    this.setState({swingBpm: null, rrRaw: [], rrClean: []});
+    this.hasSignal = false;
+    // The loss is detected up to 5 s after the last beat, which can be in the previous cycle.
+    const affectedCycleCount = this.cycles.at(-1)?.rrRaw.length ? 1 : 2;
+    this.interruptCycles(this.cycles.slice(-affectedCycleCount), 'signal');
   }
 
-  private markInterrupted(pacerPosition: PacerPosition | null): void {
-    if (pacerPosition) {
-      this.blockLogs[pacerPosition.blockIndex].interruptedCycleIndexes.add(
-        pacerPosition.cycleIndex,
-      );
+  private startCycle({blockIndex, cycleIndex}: PacerPosition): void {
+    this.cycles.push({
+      blockIndex,
+      cycleIndex,
+      durationMs: getCycleDurationMs(
+        this.controller.plan.blocks[blockIndex],
+        cycleIndex,
+      ),
+      rrRaw: [],
+      interruption: this.hasSignal ? null : 'signal',
+    });
+    this.analyzeWindow();
+  }
+
+  private interruptCycles(
+    cycles: PacedCycle[],
+    interruption: PacedCycle['interruption'],
+  ): void {
+    for (const cycle of cycles) {
+      cycle.interruption ??= interruption;
     }
+    this.curveBeatCount = 0;
+    this.publishState();
+  }
+
+  private analyzeWindow(): void {
+    const startIndex = Math.max(this.cycles.length - WINDOW_CYCLE_COUNT, 0);
+    analyzeSwing(this.cycles.slice(startIndex)).forEach((analysis, offset) => {
+      // The oldest cycle of a later window only supplies neighbors for the correction.
+      if (offset > 0 || startIndex === 0) {
+        this.analyses[startIndex + offset] = analysis;
+      }
+    });
+  }
+
+  private publishState(): void {
+    this.analyzeWindow();
+    this.setState(
+      summarizeLiveSwing(
+        this.analyses.slice(-WINDOW_CYCLE_COUNT),
+        this.curveBeatCount,
+      ),
+    );
   }
 }

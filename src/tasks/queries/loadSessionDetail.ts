@@ -5,6 +5,7 @@ import {findTags} from '../../storage/annotationRepository';
 import type {RecordStore} from '../../storage/RecordStore';
 import {findSession} from '../../storage/sessionRepository';
 import {listRecentTrainingSwings} from '../../storage/trainingRepository';
+import {loadSweepDetail, type SweepDetail} from './loadSweepDetail';
 import {loadTrainingProgress} from './loadTrainingProgress';
 
 const MIN_RECENT_SWING_COUNT = 3;
@@ -13,6 +14,8 @@ const MAX_RECENT_SWING_COUNT = 10;
 export type SessionDetail = {
   session: Session;
   annotation: Annotation;
+  /** Non-null for a completed sweep. */
+  sweepDetail: SweepDetail | null;
   /** Non-null when the date's total meets the goal with `session` and not without it. */
   reachedStreakDays: number | null;
   /** The mean of earlier training sessions; null for other modes or too few of them. */
@@ -55,6 +58,7 @@ export async function loadSessionDetail(
   return {
     session,
     annotation: {tags: await findTags(store, sessionId), note: session.note},
+    sweepDetail: await loadSweepDetail(store, sessionId),
     reachedStreakDays: isTraining
       ? await loadReachedStreakDays(store, session)
       : null,

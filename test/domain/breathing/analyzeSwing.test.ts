@@ -3,13 +3,15 @@ import {
   calculateMeanSwing,
 } from '../../../src/domain/breathing/analyzeSwing';
 
-function getMeanSwing(rrByCycle, interruptedCycleIndexes = []) {
-  const beats = rrByCycle.flatMap((rrIntervalsMs, cycleIndex) =>
-    rrIntervalsMs.map(rrMs => ({rrMs, cycleIndex})),
-  );
-  return calculateMeanSwing([
-    analyzeSwing(beats, new Set(interruptedCycleIndexes)),
-  ]);
+function getMeanSwing(rrByCycle, lastCycleFields) {
+  const cycles = rrByCycle.map((rrRaw, cycleIndex) => ({
+    cycleIndex,
+    rrRaw,
+    durationMs: 2000,
+    interruption: null,
+  }));
+  Object.assign(cycles.at(-1), lastCycleFields);
+  return calculateMeanSwing(analyzeSwing(cycles));
 }
 
 // 800 ms is 75 bpm and 750 ms is 80 bpm.
@@ -28,15 +30,33 @@ it('ignores the first cycle', () => {
 
 it('ignores an interrupted cycle', () => {
   expect(
-    getMeanSwing([CONSTANT_CYCLE, FIVE_BPM_CYCLE, CONSTANT_CYCLE], [2]),
+    getMeanSwing([CONSTANT_CYCLE, FIVE_BPM_CYCLE, CONSTANT_CYCLE], {
+      interruption: 'clock',
+    }),
   ).toBe(5);
 });
 
 it('uses corrected intervals', () => {
-  expect(getMeanSwing([CONSTANT_CYCLE, [800, 400, 800], CONSTANT_CYCLE])).toBe(
-    0,
-  );
+  expect(getMeanSwing([CONSTANT_CYCLE, [800, 400, 800]])).toBe(0);
 });
+
+it.each([
+  [2000, 0],
+  [2001, null],
+])(
+  'with 1400 ms of accepted intervals in %i ms has the swing %s',
+  (durationMs, expectedBpm) => {
+    expect(
+      getMeanSwing(
+        [
+          [700, 700, 700],
+          [700, 400, 700],
+        ],
+        {durationMs},
+      ),
+    ).toBe(expectedBpm);
+  },
+);
 
 it('returns null without a usable cycle', () => {
   expect(getMeanSwing([FIVE_BPM_CYCLE])).toBeNull();

@@ -1,17 +1,33 @@
-import {evaluateSweep} from '../../../src/domain/training/resonance';
+import {
+  evaluateSweep,
+  isInconclusive,
+} from '../../../src/domain/training/resonance';
 
-function createAnalysis({swingBpm, artefactCount = 0, cycleCount = 8}) {
-  const cycleSwingsBpm = new Map(
-    Array.from({length: cycleCount}, (_, index) => [index + 1, swingBpm]),
-  );
-  return {beatCount: 140, artefactCount, cycleSwingsBpm};
+/** Returns a first cycle that holds all 140 beats, and `cycleCount` usable ones. */
+function createCycles({
+  blockIndex,
+  swingBpm,
+  artefactCount = 0,
+  cycleCount = 8,
+}) {
+  return Array.from({length: cycleCount + 1}, (_, cycleIndex) => ({
+    blockIndex,
+    cycleIndex,
+    rrRaw: Array(cycleIndex === 0 ? 140 : 0),
+    artefactIndexes: Array(cycleIndex === 0 ? artefactCount : 0),
+    swingBpm: cycleIndex === 0 ? null : swingBpm,
+  }));
 }
 
 /** `middleBlock` overrides the block at 5.5 breaths per minute. */
 function getBestPace(swingsBpm, middleBlock) {
   return evaluateSweep(
-    swingsBpm.map((swingBpm, index) =>
-      createAnalysis({swingBpm, ...(index === 2 && middleBlock)}),
+    swingsBpm.flatMap((swingBpm, blockIndex) =>
+      createCycles({
+        blockIndex,
+        swingBpm,
+        ...(blockIndex === 2 && middleBlock),
+      }),
     ),
   ).bestPaceBpm;
 }
@@ -39,9 +55,27 @@ it('resolves an equidistant tie to the slower pace', () => {
 });
 
 it('selects no pace when every block is flagged', () => {
-  const analyses = SWINGS_BPM.map(swingBpm =>
-    createAnalysis({swingBpm, artefactCount: 20}),
+  const analyses = SWINGS_BPM.flatMap((swingBpm, blockIndex) =>
+    createCycles({blockIndex, swingBpm, artefactCount: 20}),
   );
 
   expect(evaluateSweep(analyses).bestPaceBpm).toBeNull();
 });
+
+it.each([
+  [[7.8, 8.5, 7.9, 7.8, 8.2], [], true],
+  [[7.2, 8.2, 7.1, 7, 7], [], false],
+  [[10, 15, 20, 14, 10], [0, 1, 3], true],
+  [[10, 15, 20, 14, 10], [0, 4], false],
+  [[10, 18, 20, 14, 10], [2], true],
+])(
+  'treats swings of %j with the flagged blocks %j as inconclusive: %s',
+  (swingsBpm, flaggedIndexes, expected) => {
+    const blocks = swingsBpm.map((meanSwingBpm, index) => ({
+      meanSwingBpm,
+      isFlagged: flaggedIndexes.includes(index),
+    }));
+
+    expect(isInconclusive(blocks)).toBe(expected);
+  },
+);

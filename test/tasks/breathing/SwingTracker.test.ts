@@ -25,9 +25,11 @@ function sendBeats(durationSec) {
   }
 }
 
-const getUsableCycleIndexes = () => [
-  ...tracker.analyzeBlocks()[0].cycleSwingsBpm.keys(),
-];
+const getUsableCycleIndexes = () =>
+  tracker
+    .analyzeCycles()
+    .filter(({swingBpm}) => swingBpm !== null)
+    .map(({cycleIndex}) => cycleIndex);
 
 it('uses every cycle after the first of a completed session', async () => {
   await startSession();
@@ -58,7 +60,8 @@ it('excludes the cycles that the background overlaps', async () => {
   await startSession();
   sendBeats(25);
   controller.handleBackground();
-  sendBeats(20);
+  signal.resetSignal();
+  jest.advanceTimersByTime(20_000);
   controller.handleForeground();
   sendBeats(15);
 
@@ -80,7 +83,7 @@ it('ignores beats received during a pause', async () => {
   controller.pauseSession();
   sendBeats(20);
 
-  expect(tracker.analyzeBlocks()[0].beatCount).toBe(5);
+  expect(tracker.analyzeCycles()[0].rrRaw).toHaveLength(5);
 });
 
 it.each([
@@ -96,9 +99,24 @@ it.each([
   },
 );
 
-it('limits live values to the trailing 70 s', async () => {
+it('limits live values to the last 8 complete cycles and the current one', async () => {
   await startSession(30);
   sendBeats(600);
 
-  expect(tracker.getState().rrClean).toHaveLength(71);
+  expect(tracker.getState().rrRaw).toHaveLength(90);
+});
+
+it('excludes the last cycle when beats stop at 56 s of 60', async () => {
+  await startSession();
+  sendBeats(56);
+  jest.advanceTimersByTime(4000);
+
+  expect(getUsableCycleIndexes()).toEqual([1, 2, 3, 4]);
+});
+
+it('keeps the cycles that have left the window', async () => {
+  await startSession(3);
+  sendBeats(180);
+
+  expect(getUsableCycleIndexes()).toHaveLength(17);
 });

@@ -20,10 +20,16 @@ export function ResonanceChart({result}: {result: ResonanceResult}) {
   const {t, formatBpm, formatNumber, formatPace} = useLocale();
   const {colors} = useTheme();
 
-  function getBarAppearance({paceBpm, isFlagged}: ResonanceBlock) {
+  function getBarAppearance({
+    paceBpm,
+    isFlagged,
+    isInterrupted,
+  }: ResonanceBlock) {
     if (isFlagged) {
       return {
-        marker: t('resonance.flagged'),
+        marker: t(
+          isInterrupted ? 'resonance.interrupted' : 'resonance.flagged',
+        ),
         fill: colors.surface,
         strokeDasharray: '4 3',
       };
