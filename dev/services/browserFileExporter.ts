@@ -1,15 +1,20 @@
 import type {FileExporter} from '../../src/services/FileExporter';
+import type {FileContent} from './createSqlJsDatabaseFiles';
 
-const contentByFileName = new Map<string, string>();
+export const contentByFileName = new Map<string, FileContent>();
 
 async function storeFile(fileName: string, content: string): Promise<string> {
   contentByFileName.set(fileName, content);
   return fileName;
 }
 
-function downloadText(fileName: string, text: string, mimeType: string): void {
+function downloadFile(
+  fileName: string,
+  content: FileContent,
+  mimeType: string,
+): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+  link.href = URL.createObjectURL(new Blob([content], {type: mimeType}));
   link.download = fileName;
   link.click();
 }
@@ -23,7 +28,7 @@ function printHtml(html: string): void {
   document.body.append(frame);
 }
 
-/** Downloads a CSV file, and opens the print dialog for a PDF. */
+/** Opens the print dialog for a PDF, and downloads any other file. */
 export const browserFileExporter: FileExporter = {
   writeTextFile: storeFile,
   writePdfFile: storeFile,
@@ -40,10 +45,11 @@ export const browserFileExporter: FileExporter = {
   async shareFile(fileName, mimeType) {
     const content = contentByFileName.get(fileName) ?? '';
     if (mimeType === 'application/pdf') {
-      printHtml(content);
+      printHtml(String(content));
     } else {
-      downloadText(fileName, content, mimeType);
+      downloadFile(fileName, content, mimeType);
     }
+    return true;
   },
 
   async clearExportCache() {

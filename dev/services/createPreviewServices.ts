@@ -4,6 +4,7 @@ import type {StrapSource} from '../../src/services/StrapSource';
 import {findRecordDateRange} from '../../src/storage/recordRepository';
 import {openRecordStore} from '../../src/storage/RecordStore';
 import {seedSampleHistory} from '../seedSampleHistory';
+import {browserDatabaseFiles} from './browserDatabaseFiles';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {browserFileExporter} from './browserFileExporter';
 import {browserTonePlayer} from './browserTonePlayer';
@@ -54,6 +55,7 @@ export function createPreviewServices(
       cancelReminders: createCallLogger('cancelReminders'),
     },
     fileExporter: browserFileExporter,
+    databaseFiles: browserDatabaseFiles,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,11 +1,16 @@
 import type {Database} from 'sql.js';
 import type {SqlDatabase, SqlValue} from '../../src/storage/SqlDatabase';
 
+export type SqlJsDatabase = SqlDatabase & {
+  exportBytes(): Uint8Array<ArrayBuffer>;
+  close(): void;
+};
+
 /** Adapts sql.js to the interface that op-sqlite provides on the phone. */
 export function createSqlJsDatabase(
   database: Database,
   onCommit?: () => Promise<void>,
-): SqlDatabase {
+): SqlJsDatabase {
   function runStatement(sql: string, params: SqlValue[] = []): unknown[] {
     const statement = database.prepare(sql, params);
     try {
@@ -20,6 +25,8 @@ export function createSqlJsDatabase(
   }
 
   return {
+    exportBytes: () => new Uint8Array(database.export()),
+    close: () => database.close(),
     async execute(sql, params) {
       return {rows: runStatement(sql, params)};
     },

@@ -5,9 +5,11 @@ import {createSqlJsDatabase} from './createSqlJsDatabase';
 
 const DATABASE_CACHE_KEY = '/lullbeat.sqlite';
 
+export const loadSqlJs = () => initSqlJs({locateFile: () => wasmUrl});
+
 /** Opens sql.js on a file in Cache Storage, so that records survive a reload. */
 export async function openBrowserDatabase(): Promise<SqlDatabase> {
-  const {Database} = await initSqlJs({locateFile: () => wasmUrl});
+  const {Database} = await loadSqlJs();
   const cache = await caches.open('lullbeat');
   const storedFile = await cache.match(DATABASE_CACHE_KEY);
   const database = new Database(

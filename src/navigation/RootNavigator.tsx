@@ -11,6 +11,7 @@ import {useDraftEditor} from '../contexts/EditorContext';
 import {useSettings} from '../contexts/SettingsContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {AboutScreen} from '../screens/about/AboutScreen';
+import {BackupScreen} from '../screens/backup/BackupScreen';
 import {CoherenceLiveScreen} from '../screens/coherenceLive/CoherenceLiveScreen';
 import {ExportScreen} from '../screens/export/ExportScreen';
 import {HistoryScreen} from '../screens/history/HistoryScreen';
@@ -76,6 +77,7 @@ export function RootNavigator() {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -35,6 +35,7 @@ export type RootStackParamList = {
   History: undefined;
   RecordDetail: RecordReference;
   Export: undefined;
+  Backup: undefined;
   About: undefined;
 };
 

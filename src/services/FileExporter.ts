@@ -8,7 +8,7 @@ export interface FileExporter {
   writePdfFile(fileName: string, html: string): Promise<string>;
   /** Returns an image data URI of a view whose layout is complete. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
-  /** Opens the share sheet. Resolves when the user cancels it too. */
-  shareFile(path: string, mimeType: string): Promise<void>;
+  /** Opens the share sheet. Resolves to false when the user cancels it. */
+  shareFile(path: string, mimeType: string): Promise<boolean>;
   clearExportCache(): Promise<void>;
 }

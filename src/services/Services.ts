@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {SqlDatabase} from '../storage/SqlDatabase';
+import type {DatabaseFiles} from './DatabaseFiles';
 import type {DateTimePickerProps} from './DateTimePicker';
 import type {FileExporter} from './FileExporter';
 import type {HapticFeedback} from './HapticFeedback';
@@ -21,5 +22,6 @@ export type Services = {
   screenWakeLock: ScreenWakeLock;
   reminderScheduler: ReminderScheduler;
   fileExporter: FileExporter;
+  databaseFiles: DatabaseFiles;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

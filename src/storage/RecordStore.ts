@@ -26,6 +26,13 @@ export class RecordStore {
     return rows[0] ?? null;
   }
 
+  /** Runs `runJob` after the queued writes, while no transaction is open. */
+  runExclusively<Result>(
+    runJob: (database: SqlDatabase) => Promise<Result>,
+  ): Promise<Result> {
+    return this.writeQueue.enqueueJob(() => runJob(this.database));
+  }
+
   /**
    * Commits the result of `createCommands` atomically. Writes are serialized, so
    * rows that `createCommands` reads stay current until the commit. Calling

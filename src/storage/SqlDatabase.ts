@@ -14,17 +14,24 @@ export interface SqlDatabase {
   executeBatch(commands: SqlCommand[]): Promise<unknown>;
 }
 
+type InsertRow = Record<string, SqlValue | boolean>;
+
 /** `table` and the keys of `row` are SQL identifiers; booleans are bound as 0 or 1. */
-export function createUpsertCommand(
+export function createInsertCommand(
   table: string,
-  row: Record<string, SqlValue | boolean>,
+  row: InsertRow,
+  conflictResolution: 'IGNORE' | 'REPLACE' = 'IGNORE',
 ): SqlCommand {
   const columns = Object.keys(row);
   const placeholders = columns.map(() => '?');
   return [
-    `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
+    `INSERT OR ${conflictResolution} INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
     Object.values(row).map(value =>
       typeof value === 'boolean' ? Number(value) : value,
     ),
   ];
+}
+
+export function createUpsertCommand(table: string, row: InsertRow): SqlCommand {
+  return createInsertCommand(table, row, 'REPLACE');
 }

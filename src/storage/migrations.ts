@@ -85,16 +85,24 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   ],
 ];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export async function loadSchemaVersion(
+  database: SqlDatabase,
+): Promise<number> {
+  const {rows} = await database.execute('PRAGMA user_version');
+  return (rows as [{user_version: number}])[0].user_version;
+}
+
 /** Applies each pending migration in a transaction of its own. */
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {
-  const {rows} = await database.execute('PRAGMA user_version');
-  const [{user_version: storedVersion}] = rows as [{user_version: number}];
-  if (storedVersion > MIGRATIONS.length) {
+  const storedVersion = await loadSchemaVersion(database);
+  if (storedVersion > SCHEMA_VERSION) {
     throw new RangeError(
-      `user_version must be at most ${MIGRATIONS.length}, got ${storedVersion}`,
+      `user_version must be at most ${SCHEMA_VERSION}, got ${storedVersion}`,
     );
   }
-  for (let version = storedVersion; version < MIGRATIONS.length; version++) {
+  for (let version = storedVersion; version < SCHEMA_VERSION; version++) {
     const statements = [
       ...MIGRATIONS[version],
       `PRAGMA user_version = ${version + 1}`,

@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {openBackupScreen} from '../support/backupActions';
 import {dumpTables, seedDraft, seedResonanceResult} from '../support/records';
 import {createTestInstall, launchApp} from '../support/renderApp';
-import {
-  connectStrap,
-  openTab,
-  pressButton,
-  typeText,
-} from '../support/userActions';
+import {connectStrap, pressButton, typeText} from '../support/userActions';
 
 let app;
 
@@ -24,7 +20,9 @@ beforeEach(async () => {
   await seedResonanceResult(app.store, 5.5);
   await launchApp(app.services);
   await connectStrap();
-  await openTab('Settings');
+  await openBackupScreen();
+  await pressButton('Back up');
+  await pressButton('Back');
   await seedDraft(app.store);
   await app.services.fileExporter.writeTextFile('export.csv', 'data');
   expect(await countRowsPerTable()).not.toContain(0);
@@ -62,6 +60,6 @@ it('leaves no reminder', () => {
   expect(app.services.reminderScheduler.reminders).toEqual([]);
 });
 
-it('leaves no cached export', () => {
+it('leaves no cached export or backup', () => {
   expect(app.services.fileExporter.cachedFiles.size).toBe(0);
 });

@@ -1,3 +1,4 @@
+import {openBackupScreen} from '../support/backupActions';
 import {advanceSeconds} from '../support/clock';
 import {
   completeReading,
@@ -53,6 +54,7 @@ export const SCREEN_STATES = {
   'Reading detail': () => navigateToScreen('Home', /^RMSSD/),
   'Session detail': () => navigateToScreen('Home', 'History', /^Box/),
   Export: () => navigateToScreen('Settings', /^Export/),
+  Backup: openBackupScreen,
   Settings: () => navigateToScreen('Settings'),
   About: () => navigateToScreen('Settings', /^About/),
   'Delete all data': () => navigateToScreen('Settings', 'Delete all data'),

@@ -92,3 +92,34 @@ test('draws the two trend charts', async ({page, preview}) => {
     page.getByRole('img', {name: /: from /}).locator('svg'),
   ).toHaveCount(2);
 });
+
+test('restores a renamed backup after "Delete all data"', async ({
+  page,
+  preview,
+}) => {
+  await preview.openApp('?historyDayCount=40');
+  await preview.pressControl('tab', 'Settings');
+  await preview.pressButton(/^Back up and restore/);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    preview.pressButton('Back up'),
+  ]);
+  await preview.pressButton('Back');
+  await preview.pressButton('Delete all data');
+  await page.getByRole('textbox').fill('DELETE');
+  await preview.pressButton('Delete everything');
+  await page.getByText('Start breathing, or pair a strap').waitFor();
+
+  await preview.pressControl('tab', 'Settings');
+  await preview.pressButton(/^Back up and restore/);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    preview.pressButton('Restore'),
+  ]);
+  await fileChooser.setFiles(await download.path());
+  await preview.pressButton('Add records');
+  await preview.pressButton('Done');
+  await page.goto('/');
+
+  await expect(page.getByLabel('Training streak, 39 days')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import {createElement} from 'react';
 import {View} from 'react-native';
+import initSqlJs from 'sql.js';
+import {createSqlJsDatabaseFiles} from '../../dev/services/createSqlJsDatabaseFiles';
 import {FakeStrapSource} from '../../dev/strap/FakeStrapSource';
 import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
 import {createInMemoryDatabase} from './createInMemoryDatabase';
@@ -81,14 +83,26 @@ function createFileExporterSpy() {
     writeTextFile: jest.fn(writeFile),
     writePdfFile: writeFile,
     captureView: async () => 'data:image/png;base64,AAAA',
-    shareFile: async (path, mimeType) =>
-      sharedFiles.push({path, mimeType, content: cachedFiles.get(path)}),
+    shareFile: jest.fn(async (path, mimeType) => {
+      sharedFiles.push({path, mimeType, content: cachedFiles.get(path)});
+      return true;
+    }),
     clearExportCache: async () => cachedFiles.clear(),
+  };
+}
+
+/** The picker is cancelled until a test gives `pickBlob` a value. */
+function createDatabaseFilesSpy(cachedFiles) {
+  const pickBlob = jest.fn(async () => null);
+  return {
+    ...createSqlJsDatabaseFiles({loadSqlJs: initSqlJs, cachedFiles, pickBlob}),
+    pickBlob,
   };
 }
 
 export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
   const database = await createInMemoryDatabase();
+  const fileExporter = createFileExporterSpy();
   return {
     openDatabase: jest.fn(async () => database),
     keyValueStore: createKeyValueStore(),
@@ -104,7 +118,8 @@ export async function createTestServices(scenario = STRAP_SCENARIOS.constant) {
     hapticFeedback: {playVibration: jest.fn()},
     screenWakeLock: createWakeLockSpy(),
     reminderScheduler: createReminderSchedulerSpy(),
-    fileExporter: createFileExporterSpy(),
+    fileExporter,
+    databaseFiles: createDatabaseFilesSpy(fileExporter.cachedFiles),
     DateTimePicker: props =>
       createElement(View, {testID: 'date-time-picker', ...props}),
   };

@@ -97,6 +97,14 @@ describe('reminder', () => {
     expect(reminderScheduler.reminders[0].title).toBe('Zeit zum Atmen');
   });
 
+  it('keeps its time when switched off and on', async () => {
+    await openSettings({settings: {reminderTime: '06:35'}});
+    await pressControl('switch', 'Daily reminder');
+    await pressControl('switch', 'Daily reminder');
+
+    expect(screen.getByText('6:35 AM')).toBeOnTheScreen();
+  });
+
   it('is cancelled when it is switched off', async () => {
     const {reminderScheduler} = await openSettings({
       settings: {reminderTime: '06:30'},

@@ -2,9 +2,7 @@ import {useLocale} from '../../contexts/LocaleContext';
 import type {ReadinessLight} from '../../domain/readiness/calculateReadiness';
 import type {ReadingDeviations} from '../../domain/readiness/findDeviations';
 import type {ReadingSummary} from '../../domain/records/Reading';
-import {AppText} from '../AppText';
-import {Icon, type IconName} from '../Icon';
-import {Row} from '../layout/Row';
+import {ContextLine} from '../ContextLine';
 
 /** Returns the translation key of the advice. A deviation makes green's advice cautious. */
 export function getAdviceKey(
@@ -16,17 +14,6 @@ export function getAdviceKey(
   return light === 'green' && hasDeviation
     ? 'readiness.green.cautiousAdvice'
     : (`readiness.${light}.advice` as const);
-}
-
-export function ContextLine({icon, text}: {icon: IconName; text: string}) {
-  return (
-    <Row>
-      <Icon name={icon} size={18} color="accent" />
-      <AppText variant="label" color="textSecondary">
-        {text}
-      </AppText>
-    </Row>
-  );
 }
 
 type Props = {reading: ReadingSummary; deviations: ReadingDeviations};

@@ -8,11 +8,12 @@ import {
 } from '../../domain/records/Reading';
 import {MAX_CONSTRAINED_FONT_SCALE, SPACING} from '../../theme/layoutTokens';
 import {AppText} from '../AppText';
+import {ContextLine} from '../ContextLine';
 import {Icon} from '../Icon';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {BaselineBand} from './BaselineBand';
-import {ContextLine, DeviationLines, getAdviceKey} from './ReadinessAdvice';
+import {DeviationLines, getAdviceKey} from './ReadinessAdvice';
 import {ReadinessShape} from './ReadinessShape';
 import {roundForDisplay} from './roundForDisplay';
 

@@ -1,7 +1,8 @@
 import type {ProtocolId} from '../breathing/protocols';
 import type {RecordTime} from '../time/recordTime';
 
-export type SessionMode = 'free' | 'training' | 'resonance';
+export const SESSION_MODES = ['free', 'training', 'resonance'] as const;
+export type SessionMode = (typeof SESSION_MODES)[number];
 
 /** The stored record of guided breathing. */
 export type Session = RecordTime & {

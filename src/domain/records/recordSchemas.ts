@@ -1,15 +1,18 @@
 import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
+import {BUILT_IN_PROTOCOL_IDS} from '../breathing/protocols';
 import {QUALITY_GRADES} from '../hrv/quality';
 import {READINESS_LIGHTS} from '../readiness/calculateReadiness';
 import {RESONANCE_PACES_BPM, type ResonanceBlock} from '../training/resonance';
+import type {TrainingState} from '../training/trainingProgram';
 import {TAG_VALUES, type Tags} from './Annotation';
 import {POSITIONS, type ReadingSeries, type ReadingSummary} from './Reading';
+import {type Session, SESSION_MODES} from './Session';
 
 const COUNT_SCHEMA = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const MAGNITUDE_SCHEMA = v.pipe(v.number(), v.finite(), v.minValue(0));
-const ID_SCHEMA = v.pipe(v.string(), v.nonEmpty());
+export const ID_SCHEMA = v.pipe(v.string(), v.nonEmpty());
 
 // The patterns alone accept a date such as 2027-02-31.
 const isExistingDate = (text: string) => isValid(parseISO(text));
@@ -19,7 +22,7 @@ const LOCAL_DATE_SCHEMA = v.pipe(
   v.isoDate(),
   v.check(isExistingDate),
 );
-const TIMESTAMP_SCHEMA = v.pipe(
+export const TIMESTAMP_SCHEMA = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check(isExistingDate),
@@ -78,3 +81,20 @@ export const RESONANCE_BLOCKS_SCHEMA = v.array(
     isInterrupted: v.optional(v.boolean(), false),
   }),
 ) satisfies v.GenericSchema<unknown, ResonanceBlock[]>;
+
+export const SESSION_SCHEMA = v.object({
+  ...RECORD_ENTRIES,
+  protocolId: v.picklist([...BUILT_IN_PROTOCOL_IDS, 'paced']),
+  paceBpm: MAGNITUDE_SCHEMA,
+  mode: v.picklist(SESSION_MODES),
+  breathCount: COUNT_SCHEMA,
+  meanSwingBpm: v.nullable(MAGNITUDE_SCHEMA),
+  sensorUsed: v.boolean(),
+}) satisfies v.GenericSchema<Session>;
+
+export const TRAINING_STATE_SCHEMA = v.object({
+  startDate: v.nullable(LOCAL_DATE_SCHEMA),
+  streakDays: COUNT_SCHEMA,
+  lastDoneDate: v.nullable(LOCAL_DATE_SCHEMA),
+  resonancePaceBpm: v.nullable(v.picklist(RESONANCE_PACES_BPM)),
+}) satisfies v.GenericSchema<TrainingState>;

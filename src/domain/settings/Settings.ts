@@ -9,6 +9,7 @@ import {
   MIN_SESSION_DURATION_MINUTES,
 } from '../breathing/SessionPlan';
 import {POSITIONS, READING_LENGTHS_SEC} from '../records/Reading';
+import {TIMESTAMP_SCHEMA} from '../records/recordSchemas';
 import type {Strap} from '../strap/Strap';
 import {type Language, LANGUAGES} from './language';
 
@@ -25,6 +26,8 @@ const DEFAULT_DURATIONS_MINUTES: Record<BuiltInProtocolId, number> = {
   extendedExhale: 5,
 };
 
+const TIME_SCHEMA = v.pipe(v.string(), v.isoTime());
+
 const DURATION_SCHEMA = v.pipe(
   v.number(),
   v.integer(),
@@ -37,7 +40,9 @@ const SETTINGS_SCHEMA = v.object({
   theme: v.picklist(THEME_PREFERENCES),
   toneVolume: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
   /** HH:mm, or null when the reminder is off. */
-  reminderTime: v.nullable(v.pipe(v.string(), v.isoTime())),
+  reminderTime: v.nullable(TIME_SCHEMA),
+  /** The time that the reminder takes when it is switched on. */
+  lastReminderTime: TIME_SCHEMA,
   defaultLenSec: v.picklist(READING_LENGTHS_SEC),
   pairedSensorId: v.nullable(v.pipe(v.string(), v.nonEmpty())),
   pairedStrapName: v.nullable(v.string()),
@@ -51,11 +56,16 @@ const SETTINGS_SCHEMA = v.object({
   areTonesEnabled: v.boolean(),
   isVibrationEnabled: v.boolean(),
   position: v.picklist(POSITIONS),
+  lastBackupAt: v.nullable(TIMESTAMP_SCHEMA),
+  /** The highest row ids at the last backup, or dismissal of its reminder. */
+  backupCursor: v.object({readingRowId: v.number(), sessionRowId: v.number()}),
 });
 
 const OVERRIDES_SCHEMA = v.partial(SETTINGS_SCHEMA);
 
 export type Settings = v.InferOutput<typeof SETTINGS_SCHEMA>;
+
+export type RecordCursor = Settings['backupCursor'];
 
 export function createDefaultSettings(language: Language): Settings {
   return {
@@ -63,6 +73,7 @@ export function createDefaultSettings(language: Language): Settings {
     theme: 'system',
     toneVolume: DEFAULT_TONE_VOLUME,
     reminderTime: null,
+    lastReminderTime: '08:00',
     defaultLenSec: 120,
     pairedSensorId: null,
     pairedStrapName: null,
@@ -72,6 +83,8 @@ export function createDefaultSettings(language: Language): Settings {
     areTonesEnabled: true,
     isVibrationEnabled: false,
     position: 'lying',
+    lastBackupAt: null,
+    backupCursor: {readingRowId: 0, sessionRowId: 0},
   };
 }
 

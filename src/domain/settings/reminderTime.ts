@@ -2,7 +2,6 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {addLocalDays, type LocalDate, toLocalDate} from '../time/localDate';
 
-export const DEFAULT_REMINDER_TIME = '08:00';
 const SCHEDULED_DAY_COUNT = 30;
 
 /** Returns the local time of `date` as HH:mm. */

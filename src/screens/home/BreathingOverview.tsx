@@ -9,6 +9,7 @@ import type {LocalDate} from '../../domain/time/localDate';
 import {parseWallClockTime} from '../../domain/time/recordTime';
 import {joinDetails} from '../../i18n/textFormat';
 import type {HomeSummary} from '../../tasks/queries/loadHomeSummary';
+import {BackupReminder} from './BackupReminder';
 import {TrainingGoalCard} from './TrainingGoalCard';
 import {WeekMinutesCard} from './WeekMinutesCard';
 
@@ -50,6 +51,7 @@ export function BreathingOverview({
           onPress={openTraining}
         />
       </StatRow>
+      <BackupReminder />
       <WeekMinutesCard dailyMinutes={dailyMinutes} />
       <TrainingGoalCard
         trainingProgress={trainingProgress}

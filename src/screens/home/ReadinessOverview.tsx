@@ -8,6 +8,7 @@ import {isBaselineEligible} from '../../domain/records/Reading';
 import type {LocalDate} from '../../domain/time/localDate';
 import type {HomeSummary} from '../../tasks/queries/loadHomeSummary';
 import {SPACING} from '../../theme/layoutTokens';
+import {BackupReminder} from './BackupReminder';
 import {LastReadingCard} from './LastReadingCard';
 import {ReadinessRing} from './ReadinessRing';
 import {TrainingGoalCard} from './TrainingGoalCard';
@@ -39,6 +40,7 @@ export function ReadinessOverview({summary, today}: Props) {
           onPress={openTraining}
         />
       </StatRow>
+      <BackupReminder />
       <WeekReadinessCard dailyReadings={dailyReadings} />
       <TrainingGoalCard
         trainingProgress={trainingProgress}

@@ -9,7 +9,6 @@ import {useReminder} from '../../contexts/ReminderContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {useSettings} from '../../contexts/SettingsContext';
 import {
-  DEFAULT_REMINDER_TIME,
   getReminderDate,
   toReminderTime,
 } from '../../domain/settings/reminderTime';
@@ -22,7 +21,7 @@ export function ReminderSetting() {
   const {t} = useLocale();
   const {reminderScheduler} = useServices();
   const {
-    settings: {reminderTime},
+    settings: {reminderTime, lastReminderTime},
     updateSettings,
   } = useSettings();
   const {status, renewReminders} = useReminder();
@@ -32,7 +31,11 @@ export function ReminderSetting() {
     if (isEnabled) {
       await reminderScheduler.requestPermission();
     }
-    updateSettings({reminderTime: isEnabled ? DEFAULT_REMINDER_TIME : null});
+    const time = reminderTime ?? lastReminderTime;
+    updateSettings({
+      reminderTime: isEnabled ? time : null,
+      lastReminderTime: time,
+    });
   });
 
   return (

@@ -5,6 +5,7 @@ import {ReadingLengthPicker} from '../../components/controls/ReadingLengthPicker
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {useLocale} from '../../contexts/LocaleContext';
 import {useSettings} from '../../contexts/SettingsContext';
+import {useLastBackupText} from '../../hooks/useLastBackupText';
 import {usePairedStrap} from '../../hooks/useStrap';
 import type {TabScreenProps} from '../../navigation/routes';
 import {AppearanceSettings} from './AppearanceSettings';
@@ -16,6 +17,7 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
   const {t} = useLocale();
   const {settings, updateSettings} = useSettings();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const lastBackupText = useLastBackupText();
   const pairedStrap = usePairedStrap();
   const strapName = pairedStrap?.name ?? t('sensor.unnamedStrap');
   return (
@@ -33,6 +35,12 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
         title={t('sensor.title')}
         subtitle={pairedStrap ? strapName : t('settings.noStrap')}
         onPress={() => navigation.navigate('Sensor')}
+      />
+      <ListRow
+        icon="backup-restore"
+        title={t('backup.title')}
+        subtitle={lastBackupText}
+        onPress={() => navigation.navigate('Backup')}
       />
       <ListRow
         icon="export-variant"

@@ -6,6 +6,7 @@ import {
 import type {Services} from '../Services';
 import {BleStrapSource} from './bluetooth/BleStrapSource';
 import {createNativeReminderScheduler} from './createNativeReminderScheduler';
+import {nativeDatabaseFiles} from './nativeDatabaseFiles';
 import {NativeDateTimePicker} from './NativeDateTimePicker';
 import {nativeFileExporter} from './nativeFileExporter';
 import {nativeHapticFeedback} from './nativeHapticFeedback';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     },
     reminderScheduler: createNativeReminderScheduler(),
     fileExporter: nativeFileExporter,
+    databaseFiles: nativeDatabaseFiles,
     DateTimePicker: NativeDateTimePicker,
   };
 }

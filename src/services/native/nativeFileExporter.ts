@@ -1,7 +1,4 @@
 import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
   moveFile,
   readdir,
   TemporaryDirectoryPath,
@@ -13,9 +10,7 @@ import Share from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
 import {SerialQueue} from '../../utils/SerialQueue';
 import type {FileExporter} from '../FileExporter';
-
-// react-native-share's `FileProvider` covers the cache directory.
-const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+import {deletePath, EXPORT_DIRECTORY, prepareOutputPath} from './exportCache';
 
 // Both converters write to `TemporaryDirectoryPath`, under this name prefix.
 const CONVERTER_FILE_PREFIX = 'lullbeat';
@@ -33,19 +28,6 @@ const PDF_PAGE_OPTIONS = {
 
 // The native converters support one call at a time.
 const pdfQueue = new SerialQueue();
-
-async function deletePath(path: string): Promise<void> {
-  if (await exists(path)) {
-    await unlink(path);
-  }
-}
-
-async function prepareOutputPath(fileName: string): Promise<string> {
-  const path = `${EXPORT_DIRECTORY}/${fileName}`;
-  await mkdir(EXPORT_DIRECTORY);
-  await deletePath(path);
-  return path;
-}
 
 async function convertToPdf(fileName: string, html: string): Promise<string> {
   const path = await prepareOutputPath(fileName);
@@ -94,11 +76,12 @@ export const nativeFileExporter: FileExporter = {
   },
 
   async shareFile(path, mimeType) {
-    await Share.open({
+    const {dismissedAction} = await Share.open({
       url: `file://${encodeURI(path)}`,
       type: mimeType,
       failOnCancel: false,
     });
+    return !dismissedAction;
   },
 
   async clearExportCache() {

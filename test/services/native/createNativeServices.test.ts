@@ -17,6 +17,7 @@ jest.mock('@notifee/react-native', () => ({onBackgroundEvent: jest.fn()}));
 // These libraries throw on import without their native module.
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@op-engineering/op-sqlite', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-html-to-pdf', () => ({}));
 jest.mock('react-native-localize', () => ({}));

@@ -23,7 +23,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: jest.fn(async () => ({filePath: '/converter/output.pdf'})),
 }));
-jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({success: true})),
+}));
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
 const writeReport = () =>
@@ -132,4 +134,18 @@ it('deletes the output of an interrupted conversion with the cache', async () =>
   await nativeFileExporter.clearExportCache();
 
   expect(unlink.mock.calls).toEqual([['/temporary/lullbeat123.pdf']]);
+});
+
+it('percent-encodes a space in a shared path', async () => {
+  await nativeFileExporter.shareFile('/cache/a b.txt', 'text/plain');
+
+  expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/a%20b.txt');
+});
+
+it('resolves to false for a dismissed share sheet', async () => {
+  Share.open.mockResolvedValueOnce({success: false, dismissedAction: true});
+
+  expect(await nativeFileExporter.shareFile('/cache/a.txt', 'text/plain')).toBe(
+    false,
+  );
 });

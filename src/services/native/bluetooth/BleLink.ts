@@ -8,10 +8,10 @@ import {
   type DisconnectReason,
   PAIRING_TIMEOUT_MS,
 } from '../../StrapSource';
+import {decodeBytes} from '../decodeBytes';
 import {
   BATTERY_LEVEL_UUID,
   BATTERY_SERVICE_UUID,
-  decodeBytes,
   HEART_RATE_MEASUREMENT_UUID,
   HEART_RATE_SERVICE_UUID,
 } from './gatt';

@@ -16,12 +16,13 @@ import type {
   StrapAdvertisement,
   StrapSource,
 } from '../../StrapSource';
+import {decodeBytes} from '../decodeBytes';
 import {BleLink} from './BleLink';
 import {
   checkBluetoothPermission,
   requestBluetoothPermission,
 } from './bluetoothPermission';
-import {decodeBytes, HEART_RATE_SERVICE_UUID} from './gatt';
+import {HEART_RATE_SERVICE_UUID} from './gatt';
 
 // Unknown and Resetting are transient. Unauthorized cannot follow a granted
 // permission, because revoking it terminates the process.
