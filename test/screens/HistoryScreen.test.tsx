@@ -13,7 +13,12 @@ import {
 
 const RECORDS = {
   readings: [
-    {time: '2027-01-01T07:00', rmssdMs: 41, tags: {alcohol: 'yes'}},
+    {
+      time: '2027-01-01T07:00',
+      rmssdMs: 41,
+      note: 'Party',
+      tags: {alcohol: 'yes'},
+    },
     {time: '2027-01-03T07:00', rmssdMs: 43},
   ],
   sessions: [{time: '2027-01-02T21:00'}],
@@ -50,6 +55,16 @@ describe('filters', () => {
     await pressControl('checkbox', 'Alcohol: Yes');
 
     expect(getRowTitles()).toEqual(['RMSSD 41 ms']);
+  });
+
+  it('clears the tag on a second tap', async () => {
+    await openHistory();
+    await pressButton('Tag');
+    await pressControl('checkbox', 'Alcohol: Yes');
+    await pressButton(/^Alcohol: Yes$/);
+    await pressControl('checkbox', 'Alcohol: Yes');
+
+    expect(getRowTitles()).toHaveLength(3);
   });
 
   it('can be cleared when nothing matches', async () => {
@@ -156,4 +171,10 @@ describe('deletion', () => {
       screen.getByLabelText('Morning, 50 ms, 3 readings'),
     ).toBeOnTheScreen();
   });
+});
+
+it('marks only the row that has a note', async () => {
+  await openHistory();
+
+  expect(screen.getByText(/Note$/)).toHaveTextContent('Alcohol: Yes · Note');
 });

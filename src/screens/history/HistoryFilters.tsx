@@ -31,7 +31,9 @@ export function HistoryFilters({filter, onChange}: Props) {
 
   function selectTag(tag: Tag | null) {
     setIsTagDialogOpen(false);
-    onChange({...filter, tag});
+    const isSelected =
+      tag?.kind === filter.tag?.kind && tag?.value === filter.tag?.value;
+    onChange({...filter, tag: isSelected ? null : tag});
   }
 
   return (

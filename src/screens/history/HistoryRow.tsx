@@ -39,7 +39,10 @@ function HistoryRowView({
     formatTag,
   } = localization;
   const navigation = useNavigation();
-  const tagLabels = listTags(tags).map(formatTag);
+  const annotationLabels = [
+    ...listTags(tags).map(formatTag),
+    record.note.trim() !== '' && t('note.label'),
+  ];
   const commonProps = {
     isTinted: true,
     subtitle: formatDateTime(parseWallClockTime(record.startedAt)),
@@ -61,7 +64,7 @@ function HistoryRowView({
             ? describeSweep(sweepResult, localization)
             : record.meanSwingBpm !== null &&
                 t('player.swing', {value: formatBpm(record.meanSwingBpm)}),
-          ...tagLabels,
+          ...annotationLabels,
         )}
       />
     );
@@ -81,7 +84,7 @@ function HistoryRowView({
         light && t(`readiness.${light}.word`),
         formatExclusionReason(record),
         record.shortened && t('result.shortened'),
-        ...tagLabels,
+        ...annotationLabels,
       )}
     />
   );
