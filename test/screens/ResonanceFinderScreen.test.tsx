@@ -1,9 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import {STRAP_SCENARIOS} from '../../dev/strap/strapScenarios';
 import {findLatestResonanceResult} from '../../src/storage/resonanceRepository';
+import {createInMemoryDatabase} from '../fakes/createInMemoryDatabase';
+import {readFixtureSql} from '../storage/fixtures/readFixtureSql';
 import {advanceSeconds, suspendAppUntil} from '../support/clock';
 import {listStoredSessions, seedResonanceResult} from '../support/records';
-import {renderApp} from '../support/renderApp';
+import {createTestInstall, launchApp, renderApp} from '../support/renderApp';
 import {openTab, pressButton, startSweep} from '../support/userActions';
 
 async function runSweep(durationSec) {
@@ -177,4 +179,18 @@ describe('"Run again" after an earlier result', () => {
       );
     });
   });
+});
+
+it('shows a result that schema version 1 stored', async () => {
+  const {services} = await createTestInstall();
+  services.openDatabase.mockResolvedValue(
+    await createInMemoryDatabase(readFixtureSql(1)),
+  );
+  await launchApp(services);
+  // The fixture has a draft, so the app opens on Result.
+  await pressButton('Save');
+  await openTab('Training');
+  await pressButton(/^Resonance Finder/);
+
+  expect(screen.getByText('Your best pace: 5.5 / min')).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
 import {sum} from 'simple-statistics';
 import type {Session} from '../records/Session';
-import {countDaysBetween, type LocalDate} from '../time/localDate';
+import {
+  countDaysBetween,
+  getMaxPlausibleDate,
+  type LocalDate,
+} from '../time/localDate';
 
 const FIRST_WEEK_GOAL_MINUTES = 5;
 const MAX_GOAL_MINUTES = 20;
@@ -97,6 +101,16 @@ export function updateTrainingStreak(
   return isGoalMet && isNewDate
     ? {...state, startDate, streakDays: streakDays + 1, lastDoneDate: date}
     : {...state, startDate};
+}
+
+export function hasImplausibleDate(
+  {startDate, lastDoneDate}: TrainingState,
+  today: LocalDate,
+): boolean {
+  const maxDate = getMaxPlausibleDate(today);
+  return [startDate, lastDoneDate].some(
+    date => date !== null && date > maxDate,
+  );
 }
 
 export type DailyTrainingTotal = {localDate: LocalDate; completedSec: number};

@@ -18,7 +18,7 @@ export type TimeOfDayComparison = {
   bestTimeOfDay: TimeOfDay | null;
 };
 
-export type TagImpact = {
+type TagImpact = {
   tag: Tag;
   withTag: RmssdGroup;
   /** Includes untagged readings. */

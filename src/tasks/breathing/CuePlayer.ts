@@ -5,7 +5,7 @@ import type {Unsubscribe} from '../../utils/Emitter';
 import {logError} from '../../utils/logError';
 
 /** A `toneVolume` of 0 plays no tone. */
-export type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
+type CueOptions = {toneVolume: number; isVibrationEnabled: boolean};
 
 /** Loads the inhale tone, plays it once and releases it. */
 export function playSampleTone(tonePlayer: TonePlayer, volume: number): void {

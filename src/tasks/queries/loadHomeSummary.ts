@@ -29,7 +29,7 @@ import {listDailyMinutes} from '../../storage/trendRepository';
 import {loadReadingAssessment} from './loadReadingAssessment';
 import {loadTrainingProgress} from './loadTrainingProgress';
 
-export type AssessedReading = {
+type AssessedReading = {
   reading: ReadingSummary;
   assessment: ReadingAssessment;
 };

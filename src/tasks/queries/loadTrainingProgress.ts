@@ -5,6 +5,7 @@ import {
 } from '../../domain/time/localDate';
 import {
   getTrainingProgress,
+  hasImplausibleDate,
   rebuildTrainingState,
   sumTrainingSec,
   type TrainingProgress,
@@ -27,15 +28,18 @@ export async function loadEffectiveTrainingState(
   today: LocalDate,
 ): Promise<TrainingState> {
   const state = await loadTrainingState(store);
-  const {startDate, lastDoneDate} = state;
-  const maxDate = getMaxPlausibleDate(today);
-  if ([startDate, lastDoneDate].some(date => date !== null && date > maxDate)) {
+  if (hasImplausibleDate(state, today)) {
+    const maxDate = getMaxPlausibleDate(today);
     return rebuildTrainingState(
       state,
       await listDailyTrainingTotals(store, maxDate),
     );
   }
-  if (startDate && !lastDoneDate && !(await hasTrainingSession(store))) {
+  if (
+    state.startDate &&
+    !state.lastDoneDate &&
+    !(await hasTrainingSession(store))
+  ) {
     return rebuildTrainingState(state, []);
   }
   return state;

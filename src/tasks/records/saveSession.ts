@@ -3,6 +3,7 @@ import type {Session} from '../../domain/records/Session';
 import {getSingleDayRange} from '../../domain/time/localDate';
 import type {SweepEvaluation} from '../../domain/training/resonance';
 import {
+  hasImplausibleDate,
   sumTrainingSec,
   updateTrainingStreak,
 } from '../../domain/training/trainingProgram';
@@ -13,7 +14,10 @@ import {
   listSessionsByDate,
 } from '../../storage/sessionRepository';
 import type {SqlCommand} from '../../storage/SqlDatabase';
-import {createSaveTrainingStateCommand} from '../../storage/trainingRepository';
+import {
+  createSaveTrainingStateCommand,
+  loadTrainingState,
+} from '../../storage/trainingRepository';
 import {loadEffectiveTrainingState} from '../queries/loadTrainingProgress';
 
 async function createStreakUpdateCommand(
@@ -27,9 +31,18 @@ async function createStreakUpdateCommand(
   );
   const otherSessions = storedSessions.filter(({id}) => id !== session.id);
   const completedSec = sumTrainingSec([...otherSessions, session]);
-  const state = await loadEffectiveTrainingState(store, date);
+  const storedState = await loadTrainingState(store);
+  const nextState = updateTrainingStreak(
+    await loadEffectiveTrainingState(store, date),
+    date,
+    completedSec,
+  );
+  // The wrong clock may be the current one, so a longer stored streak is kept.
+  const isStoredStateKept =
+    hasImplausibleDate(storedState, date) &&
+    storedState.streakDays > nextState.streakDays;
   return createSaveTrainingStateCommand(
-    updateTrainingStreak(state, date, completedSec),
+    isStoredStateKept ? storedState : nextState,
   );
 }
 

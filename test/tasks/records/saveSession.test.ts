@@ -114,3 +114,11 @@ it('restarts the program with its pace when no session or completed date remains
 
   expect(await loadProgress()).toMatchObject({weekIndex: 0, paceBpm: 5.5});
 });
+
+it('keeps the streak after training once with the date a year behind', async () => {
+  for (const date of ['2027-01-02', '2027-01-03', '2026-01-04', '2027-01-04']) {
+    await saveTraining({time: `${date}T07:00`});
+  }
+
+  expect(await loadProgress()).toMatchObject({streakDays: 3, weekIndex: 0});
+});
