@@ -1,6 +1,9 @@
 import {extent} from 'simple-statistics';
-import {assessReading} from '../../domain/readiness/assessReading';
-import {BASELINE_WINDOW_MS} from '../../domain/readiness/baseline';
+import {
+  BASELINE_WINDOW_MS,
+  selectBaseline,
+} from '../../domain/readiness/baseline';
+import {calculateReadiness} from '../../domain/readiness/calculateReadiness';
 import type {ReadingSummary} from '../../domain/records/Reading';
 import {
   createSetReadinessCommand,
@@ -50,9 +53,13 @@ export async function createReassessmentCommands(
     while (readings[windowStartIndex].startedAtEpochMs < windowStartMs) {
       windowStartIndex++;
     }
-    const {readiness} = assessReading(
-      reading,
+    const baseline = selectBaseline(
       readings.slice(windowStartIndex, index),
+      reading.startedAtEpochMs,
+    );
+    const readiness = calculateReadiness(
+      reading.lnRmssd,
+      baseline.map(({lnRmssd}) => lnRmssd),
     );
     return readiness === reading.readiness
       ? []
