@@ -20,14 +20,14 @@ import {
 } from '../../storage/trainingRepository';
 
 /**
- * Returns the stored state, or one rebuilt from the sessions when it has a date
+ * Returns `state`, or one rebuilt from the sessions when it has a date
  * after `getMaxPlausibleDate`, or neither a session nor a completed date.
  */
-export async function loadEffectiveTrainingState(
+export async function resolveTrainingState(
   store: RecordStore,
+  state: TrainingState,
   today: LocalDate,
 ): Promise<TrainingState> {
-  const state = await loadTrainingState(store);
   if (hasImplausibleDate(state, today)) {
     const maxDate = getMaxPlausibleDate(today);
     return rebuildTrainingState(
@@ -50,8 +50,9 @@ export async function loadTrainingProgress(
   today: LocalDate,
 ): Promise<TrainingProgress> {
   const sessions = await listSessionsByDate(store, getSingleDayRange(today));
+  const storedState = await loadTrainingState(store);
   return getTrainingProgress(
-    await loadEffectiveTrainingState(store, today),
+    await resolveTrainingState(store, storedState, today),
     today,
     sumTrainingSec(sessions),
   );

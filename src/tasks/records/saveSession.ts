@@ -18,7 +18,7 @@ import {
   createSaveTrainingStateCommand,
   loadTrainingState,
 } from '../../storage/trainingRepository';
-import {loadEffectiveTrainingState} from '../queries/loadTrainingProgress';
+import {resolveTrainingState} from '../queries/loadTrainingProgress';
 
 async function createStreakUpdateCommand(
   store: RecordStore,
@@ -33,7 +33,7 @@ async function createStreakUpdateCommand(
   const completedSec = sumTrainingSec([...otherSessions, session]);
   const storedState = await loadTrainingState(store);
   const nextState = updateTrainingStreak(
-    await loadEffectiveTrainingState(store, date),
+    await resolveTrainingState(store, storedState, date),
     date,
     completedSec,
   );
