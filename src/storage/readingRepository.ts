@@ -41,12 +41,20 @@ export async function selectReadings(
   }));
 }
 
+export async function findReadingSummary(
+  store: RecordStore,
+  id: string,
+): Promise<ReadingSummary | null> {
+  const readings = await selectReadings(store, 'WHERE id = ?', [id]);
+  return readings[0] ?? null;
+}
+
 /** A missing or invalid series becomes `EMPTY_SERIES`, so that the summary stays readable. */
 export async function findReading(
   store: RecordStore,
   id: string,
 ): Promise<Reading | null> {
-  const [summary] = await selectReadings(store, 'WHERE id = ?', [id]);
+  const summary = await findReadingSummary(store, id);
   const seriesRow = await store.selectFirstRow<{seriesJson: string}>(
     'SELECT seriesJson FROM readingSeries WHERE readingId = ?',
     [id],

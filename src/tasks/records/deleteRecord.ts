@@ -2,7 +2,7 @@ import type {RecordReference} from '../../domain/records/Annotation';
 import {createDeleteTagsCommand} from '../../storage/annotationRepository';
 import {
   createDeleteReadingCommands,
-  selectReadings,
+  findReadingSummary,
 } from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
 import {createDeleteSessionCommands} from '../../storage/sessionRepository';
@@ -20,9 +20,8 @@ export function deleteRecord(
         ...createDeleteSessionCommands(recordId),
       ];
     }
-    const deletedReadings = await selectReadings(store, 'WHERE id = ?', [
-      recordId,
-    ]);
+    const reading = await findReadingSummary(store, recordId);
+    const deletedReadings = reading ? [reading] : [];
     return [
       createDeleteTagsCommand(recordId),
       ...createDeleteReadingCommands(recordId),

@@ -1,6 +1,6 @@
 import {
   createSetExclusionCommand,
-  selectReadings,
+  findReadingSummary,
 } from '../../storage/readingRepository';
 import type {RecordStore} from '../../storage/RecordStore';
 import {createReassessmentCommands} from './createReassessmentCommands';
@@ -12,11 +12,8 @@ export function saveBaselineExclusion(
   isExcludedFromBaseline: boolean,
 ): Promise<void> {
   return store.writeBatch(async () => {
-    const readings = await selectReadings(store, 'WHERE id = ?', [readingId]);
-    const savedReadings = readings.map(reading => ({
-      ...reading,
-      isExcludedFromBaseline,
-    }));
+    const reading = await findReadingSummary(store, readingId);
+    const savedReadings = reading ? [{...reading, isExcludedFromBaseline}] : [];
     return [
       createSetExclusionCommand(readingId, isExcludedFromBaseline),
       ...(await createReassessmentCommands(store, {savedReadings})),
