@@ -14,10 +14,7 @@ export function CoherenceLivePlayer({paceBpm, onSaved}: Props) {
     {isStrapUsed: true},
   );
   return (
-    <SessionPlayer
-      session={session}
-
-      onSaved={onSaved}>
+    <SessionPlayer session={session} onSaved={onSaved}>
       <CoherencePanel swingTracker={session.swingTracker} hasCurve />
     </SessionPlayer>
   );

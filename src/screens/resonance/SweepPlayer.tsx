@@ -44,7 +44,6 @@ export function SweepPlayer({onCompleted, onStopped}: Props) {
   return (
     <SessionPlayer
       session={session}
-
       onSaved={sessionId =>
         controller.getState().status === 'completed'
           ? onCompleted(sessionId)

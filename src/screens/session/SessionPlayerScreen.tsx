@@ -22,7 +22,6 @@ export function SessionPlayerScreen({
     <SessionPlayer
       session={session}
       isDimmable
-
       onSaved={sessionId => navigation.replace('SessionSummary', {sessionId})}>
       {isStrapUsed && <CoherencePanel swingTracker={session.swingTracker} />}
       {!isStrapUsed && pairedStrap && (

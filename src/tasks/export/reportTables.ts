@@ -29,9 +29,9 @@ export function createSummaryTable(
   readings: readonly TaggedReading[],
   {t, formatNumber}: Localization,
 ): ReportTable {
-  const reliableReadings = readings.filter(isBaselineEligible);
+  const eligibleReadings = readings.filter(isBaselineEligible);
   const rows = METRIC_COLUMNS.map(({key, field}) => {
-    const values = reliableReadings.map(reading => reading[field]);
+    const values = eligibleReadings.map(reading => reading[field]);
     const cells =
       values.length > 0
         ? [mean(values), ...extent(values)].map(value => formatNumber(value, 1))

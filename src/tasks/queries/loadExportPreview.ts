@@ -23,7 +23,7 @@ export type ExportPreview = RecordCounts & {
   format: ExportFormat;
   range: DateRange;
   isExportable: boolean;
-  /** null for a CSV file, and when the range has only poor readings. */
+  /** null for a CSV file, and when the range has no eligible reading and no session. */
   chart: ReportChart | null;
 };
 
